@@ -1,0 +1,11 @@
+import {runProcess, runScript} from '../../scripts/processes';
+import {runWithEmulators} from './emulators';
+
+runScript(() =>
+  runWithEmulators({name: 'jest'}, () =>
+    runProcess('jest', process.argv.slice(2), {
+      // Firebase Auth fails with network-request-failed on expo/fetch under Jest.
+      env: {...process.env, EXPO_PUBLIC_USE_RN_FETCH: '1'},
+    }),
+  ),
+);

@@ -1,0 +1,7 @@
+export async function startFakeStoreServer(
+  _host: string,
+  _port: number,
+  _stateDirectory: string | null,
+): Promise<() => Promise<void>> {
+  return async () => {};
+}

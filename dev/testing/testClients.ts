@@ -1,0 +1,44 @@
+import {deleteApp, initializeApp} from 'firebase/app';
+import {initializeAuth, signInWithEmailAndPassword} from 'firebase/auth';
+import {getFirestore, terminate} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+import {randomUUID} from 'node:crypto';
+import type {FirebaseServices} from '@/lib/firebase/firebaseServices';
+import type {AccountOptions} from '../admin';
+import {connectEmulators, DEV_FIREBASE_OPTIONS} from '../connectEmulators';
+import {TEST_PASSWORD} from '../emulatorSettings';
+import {createTestAccount} from './testAccounts';
+
+export type TestClient = FirebaseServices & AccountOptions;
+
+const openClients: FirebaseServices[] = [];
+
+export function createSignedOutClient(): FirebaseServices {
+  const app = initializeApp(DEV_FIREBASE_OPTIONS, randomUUID());
+  const client = {
+    app,
+    auth: initializeAuth(app),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+  connectEmulators(client);
+  openClients.push(client);
+  return client;
+}
+
+/** Creates an account and returns a client SDK instance that is signed in to it. */
+export async function createTestClient(
+  overrides: Partial<AccountOptions> = {},
+): Promise<TestClient> {
+  const account = await createTestAccount(overrides);
+  const client = createSignedOutClient();
+  await signInWithEmailAndPassword(client.auth, account.email, TEST_PASSWORD);
+  return {...client, ...account};
+}
+
+export async function closeTestClients(): Promise<void> {
+  for (const client of openClients.splice(0)) {
+    await terminate(client.firestore);
+    await deleteApp(client.app);
+  }
+}

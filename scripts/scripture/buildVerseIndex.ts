@@ -1,0 +1,1 @@
+export async function buildVerseIndex(_outputDirectory: string): Promise<void> {}

@@ -1,0 +1,3 @@
+export async function stageSpeechEngine(_outputDirectory: string): Promise<boolean> {
+  return false;
+}
