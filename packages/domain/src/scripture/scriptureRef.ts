@@ -9,3 +9,6 @@ export const scriptureRefSchema = z.object({
   source: z.enum(['manual', 'suggested']),
 });
 export type ScriptureRef = z.infer<typeof scriptureRefSchema>;
+
+/** The verses that a reference names. A whole chapter runs from verse 1 to its last verse. */
+export type Passage = Omit<ScriptureRef, 'source'>;

@@ -1,0 +1,16 @@
+export interface BibleVerse {
+  /** For example `John.3.16`. */
+  osisId: string;
+  text: string;
+}
+
+/** Parses rows of data/bible/worldEnglishBible.tsv. */
+export function parseBibleRows(rows: string): BibleVerse[] {
+  return rows
+    .trim()
+    .split(/\r?\n/)
+    .map((row) => {
+      const [osisId = '', text = ''] = row.split('\t');
+      return {osisId, text};
+    });
+}
