@@ -9,7 +9,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: {'\\.m?[jt]sx?$': '<rootDir>/dev/testing/esbuildTransformer.js'},
-      transformIgnorePatterns: ['/node_modules/(?!(p-timeout|p-limit|yocto-queue)/)'],
+      transformIgnorePatterns: ['/node_modules/(?!(p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz)/)'],
       moduleNameMapper,
       modulePathIgnorePatterns,
     },
