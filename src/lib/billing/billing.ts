@@ -19,7 +19,7 @@ export interface PurchaseRequest {
 
 export interface StorePurchase {
   storeType: StoreType;
-  /** An App Store transaction id or a Google Play purchase token. */
+  /** An App Store original transaction id or a Google Play purchase token. */
   purchaseToken: string;
   /** The store keeps a purchase unfinished, across launches, until `finish` has resolved. */
   isFinished: boolean;
