@@ -7,7 +7,7 @@ const FUNCTION_WORDS = `
   have he hello her hers herself hey hi him himself his hmm how huh if in inside into is it its itself
   kinda least less like lol many may me might mine more most mr mrs ms much must my myself near
   neither no nobody none nor not nothing of off oh ok okay on one oneself onto or other ought our ours
-  ourselves out outside over own past per please plus pm same several shall she should since so some
+  ourselves out outside over own past per please plus pm same several shall she should since so st some
   somebody someone someplace something sorta such than that the thee their theirs them themselves
   there these they thine this those thou though through throughout thru thy til till to toward towards
   uh um under underneath unless unlike until unto up upon us versus via vs wanna we what whatever when
@@ -38,10 +38,24 @@ const NARRATION = `
   good bad great nice fine big large huge little small tiny long short high low old new young real
   actual sure certain able different similar whole entire full weird strange odd funny normal regular
   usual familiar unfamiliar unknown particular clear aware ready pretty hard easy wrong okay
-  interesting various main only very well better best later early late far`;
+  interesting various main only very well better best later early late far others male female fellow
+  room floor seat wear surprise recollection attempt proceed observe locate suggest consider
+  laying laid inch notion direction`;
+
+/** Where things happen in most stories. These rank lower, but can still be themes. */
+const SCENERY = new Set(
+  `apartment arm bathroom bed bedroom building car chair couch desk dress eye face foot friend
+  furniture ground hair hall hallway hand house kid kitchen paper stair street table wall window`.split(
+    /\s+/,
+  ),
+);
 
 const STOP_WORDS = new Set(`${FUNCTION_WORDS} ${NUMBERS_AND_TIMES} ${NARRATION}`.split(/\s+/));
 
 export function isStopWord(lemma: string): boolean {
   return STOP_WORDS.has(lemma);
+}
+
+export function isScenery(lemma: string): boolean {
+  return SCENERY.has(lemma);
 }

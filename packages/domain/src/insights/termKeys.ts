@@ -4,6 +4,9 @@ import {isStopWord} from './stopWords';
 /** Capitalized, these are names. Otherwise they are a stop word or a form of another word. */
 const AMBIGUOUS_NAMES = new Set(['Will', 'Rose', 'Drew']);
 
+/** Shorter words count only as names, such as "Jo". */
+const MIN_WORD_LENGTH = 3;
+
 function getLemmaKey(word: string): string {
   // A key is never shown, so removing the "s" of an unknown word may leave a non-word.
   return (
@@ -19,7 +22,8 @@ function getLemmaKey(word: string): string {
 export function getWordKey(word: string): string | undefined {
   if (AMBIGUOUS_NAMES.has(word)) return word;
   const lowercaseWord = word.toLowerCase();
-  if (isStopWord(lowercaseWord)) return undefined;
+  const isAbbreviation = word.length < MIN_WORD_LENGTH && word === lowercaseWord;
+  if (isAbbreviation || isStopWord(lowercaseWord)) return undefined;
   const key = getLemmaKey(lowercaseWord);
   return isStopWord(key) || getLemmaInfo(key)?.wordClass === 'adverb' ? undefined : key;
 }

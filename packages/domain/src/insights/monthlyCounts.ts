@@ -1,0 +1,30 @@
+import {addMonths} from 'date-fns/addMonths';
+import {type CalendarDate, parseCalendarDate, toCalendarDate} from '../dates/calendarDate';
+
+export const CHART_MONTH_COUNT = 12;
+
+export interface MonthBucket {
+  /** The first day of the month. */
+  monthStart: CalendarDate;
+  entryIndexes: number[];
+}
+
+export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
+  return toCalendarDate(addMonths(parseCalendarDate(`${date.slice(0, 7)}-01`), monthOffset));
+}
+
+/** Groups `entryIndexes` into the CHART_MONTH_COUNT months that end with the month of `endDate`. */
+export function groupByMonth(
+  entryIndexes: number[],
+  entryDates: CalendarDate[],
+  endDate: CalendarDate,
+): MonthBucket[] {
+  return Array.from({length: CHART_MONTH_COUNT}, (_, monthIndex) => {
+    const monthStart = getMonthStart(endDate, monthIndex + 1 - CHART_MONTH_COUNT);
+    const monthPrefix = monthStart.slice(0, 7);
+    return {
+      monthStart,
+      entryIndexes: entryIndexes.filter((index) => entryDates[index]!.startsWith(monthPrefix)),
+    };
+  });
+}

@@ -1,0 +1,87 @@
+import type {CalendarDate} from '../dates/calendarDate';
+import type {EntryTerms} from './extractEntryTerms';
+import {getTagKey, getWordKey} from './termKeys';
+
+export interface DatedEntryTerms {
+  id: string;
+  occurredAt: CalendarDate;
+  terms: EntryTerms;
+}
+
+/** One spelling of a term, as a word or as a tag. */
+export interface TermForm {
+  text: string;
+  entryCount: number;
+  term: Term;
+}
+
+/** A word with all its forms, together with the tag of the same name. */
+export interface Term {
+  key: string;
+  /** Ascending indexes into `TermIndex.entryIds`. */
+  entryIndexes: number[];
+  /** The number of entries that use the word more than once. */
+  repeatedEntryCount: number;
+  wordForms: TermForm[];
+  tagForms: TermForm[];
+}
+
+/** An inverted index of a journal, or of a team's shared entries. */
+export class TermIndex {
+  readonly entryIds: string[] = [];
+  readonly entryDates: CalendarDate[] = [];
+  readonly entryWordCounts: number[] = [];
+  readonly termsByKey = new Map<string, Term>();
+  wordCount = 0;
+  private readonly wordForms = new Map<string, TermForm>();
+  private readonly tagForms = new Map<string, TermForm>();
+
+  /** Entries must be added in ascending order of `occurredAt`, then `id`. */
+  addEntry({id, occurredAt, terms}: DatedEntryTerms): void {
+    const entryIndex = this.entryIds.push(id) - 1;
+    this.entryDates.push(occurredAt);
+    this.entryWordCounts.push(terms.wordCount);
+    this.wordCount += terms.wordCount;
+
+    for (const word of terms.singleWords) {
+      addOccurrence(this.wordForms.get(word) ?? this.addWordForm(word), entryIndex);
+    }
+    for (const word of terms.repeatedWords) {
+      const form = this.wordForms.get(word) ?? this.addWordForm(word);
+      addOccurrence(form, entryIndex);
+      form.term.repeatedEntryCount++;
+    }
+    for (const tag of terms.tags) {
+      addOccurrence(this.tagForms.get(tag) ?? this.addTagForm(tag), entryIndex);
+    }
+  }
+
+  private addWordForm(text: string): TermForm {
+    const form = {text, entryCount: 0, term: this.getTerm(getWordKey(text) ?? text)};
+    form.term.wordForms.push(form);
+    this.wordForms.set(text, form);
+    return form;
+  }
+
+  private addTagForm(text: string): TermForm {
+    const form = {text, entryCount: 0, term: this.getTerm(getTagKey(text))};
+    form.term.tagForms.push(form);
+    this.tagForms.set(text, form);
+    return form;
+  }
+
+  private getTerm(key: string): Term {
+    let term = this.termsByKey.get(key);
+    if (!term) {
+      term = {key, entryIndexes: [], repeatedEntryCount: 0, wordForms: [], tagForms: []};
+      this.termsByKey.set(key, term);
+    }
+    return term;
+  }
+}
+
+function addOccurrence(form: TermForm, entryIndex: number): void {
+  const {entryIndexes} = form.term;
+  form.entryCount++;
+  if (entryIndexes[entryIndexes.length - 1] !== entryIndex) entryIndexes.push(entryIndex);
+}
