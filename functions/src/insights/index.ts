@@ -1,1 +1,3 @@
-export {};
+export {computeThemes} from './computeThemes';
+export {computeThemesNightly} from './computeThemesNightly';
+export {syncTeamThemes} from './syncTeamThemes';
