@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type {ReactElement} from 'react';
+import {useTheme} from '@/context/theme';
+import type {ColorName} from '@/styles/colors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({name, size = 20, color = 'text'}: IconProps): ReactElement {
+  const {colors} = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
