@@ -1,0 +1,31 @@
+import type {ComponentType} from 'react';
+import type {Billing} from './billing/billing';
+import type {SqliteService} from './database/sqliteDriver';
+import type {Connectivity} from './device/connectivity';
+import type {FileStorage} from './device/fileStorage';
+import type {GoogleSignIn} from './device/googleSignIn';
+import type {KeyValueStorage} from './device/keyValueStorage';
+import type {FirebaseServices} from './firebase/firebaseServices';
+import type {MediaStore} from './mediaStore';
+
+export interface Clock {
+  /** Returns epoch milliseconds. */
+  getTime(): number;
+}
+
+/** Everything that an entry point hands to the app. A null service is not bound in that build. */
+export interface AppServices {
+  firebase: FirebaseServices;
+  sqlite: SqliteService;
+  files: FileStorage;
+  /** Settings of this installation. Unlike the iOS keychain, it does not outlive an uninstall. */
+  deviceStorage: KeyValueStorage;
+  connectivity: Connectivity;
+  clock: Clock;
+  createId: () => string;
+  googleSignIn: GoogleSignIn | null;
+  mediaStore: MediaStore | null;
+  billing: Billing | null;
+  /** Rendered at the end of Sign-in and Settings. */
+  FooterExtension?: ComponentType;
+}
