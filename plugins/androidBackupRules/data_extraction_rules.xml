@@ -1,0 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. Only what is listed is copied, so the secure store is left out. -->
+<data-extraction-rules>
+  <!-- Cloud backup stops altogether above 25 MB, so it takes no media. -->
+  <cloud-backup>
+    <include domain="file" path="SQLite" />
+  </cloud-backup>
+  <device-transfer>
+    <include domain="file" path="SQLite" />
+    <include domain="file" path="media" />
+  </device-transfer>
+</data-extraction-rules>

@@ -1,0 +1,123 @@
+import {act, screen} from '@testing-library/react-native';
+import {signOut} from 'firebase/auth';
+import {randomUUID} from 'node:crypto';
+import {saveDraft} from '@/features/editor/draftRepository';
+import {TEST_PASSWORD} from '../../../dev/emulatorSettings';
+import {chooseOption, fillField, launchApp, launchSignedIn, pressControl} from '../../../dev/testing/renderApp';
+import {createTestAccount} from '../../../dev/testing/testAccounts';
+import {createTestEntry} from '../../../dev/testing/testJournal';
+
+async function submitSignIn(email, password = TEST_PASSWORD) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+async function signOutFromSettings() {
+  await pressControl('Settings');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+}
+
+test('takes a new account through onboarding to an empty Home', async () => {
+  launchApp();
+  await pressControl('Create an account');
+  await fillField('Email', `${randomUUID()}@example.com`);
+  await fillField('Password', 'a long passphrase');
+  await pressControl('Create account');
+  await fillField('Your name', '  Hannah ');
+  await pressControl('Continue');
+  await chooseOption('Daily');
+  await pressControl('Continue');
+  await pressControl('Open my journal');
+
+  expect(await screen.findByText('Welcome, Hannah')).toBeVisible();
+});
+
+test('signs in with an address typed in capitals and with spaces', async () => {
+  const {email} = await createTestAccount();
+  launchApp();
+  await submitSignIn(` ${email.toUpperCase()} `);
+  expect(await screen.findByText('Welcome, Ruth')).toBeVisible();
+});
+
+test('shows an inline error for a wrong password', async () => {
+  const {email} = await createTestAccount();
+  launchApp();
+  await submitSignIn(email, 'wrong password');
+  expect(await screen.findByText(/email and password don’t match/)).toBeVisible();
+});
+
+test('offers a retry that signs in after being offline', async () => {
+  const {email} = await createTestAccount();
+  const {services} = launchApp();
+  await act(() => services.connectivity.setIsOffline(true));
+  await submitSignIn(email);
+  await screen.findByText("You're offline");
+
+  await act(() => services.connectivity.setIsOffline(false));
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Welcome, Ruth')).toBeVisible();
+});
+
+test('sends a new Google user to onboarding', async () => {
+  launchApp().services.googleSignIn.setEmail(`${randomUUID()}@example.com`);
+  await pressControl('Continue with Google');
+  expect(await screen.findByText('What should we call you?')).toBeVisible();
+});
+
+test('stays on Sign-in when the Google prompt is refused', async () => {
+  launchApp().services.googleSignIn.setEmail(null);
+  await pressControl('Continue with Google');
+  expect(await screen.findByText(/Google sign-in wasn’t finished/)).toBeVisible();
+});
+
+test('confirms a password reset without revealing whether the account exists', async () => {
+  launchApp();
+  await pressControl('Forgot password?');
+  await fillField('Email', 'nobody@example.com');
+  await pressControl('Send reset link');
+  expect(await screen.findByText('Check your email')).toBeVisible();
+});
+
+test('opens the journal offline when Firebase Auth has lost its user', async () => {
+  const {services} = await launchSignedIn({arrange: (journal) => createTestEntry(journal)});
+  await screen.findByText('The river');
+  await act(() => services.connectivity.setIsOffline(true));
+  await act(() => signOut(services.firebase.auth));
+
+  launchApp(services);
+
+  expect(await screen.findByText('The river')).toBeVisible();
+});
+
+test('shows a second account none of the first one’s entries or drafts', async () => {
+  const otherAccount = await createTestAccount({displayName: 'Boaz'});
+  await launchSignedIn({
+    arrange: async (journal) => {
+      await createTestEntry(journal);
+      await saveDraft(journal, 'draft', {body: 'Private words'});
+    },
+  });
+
+  await signOutFromSettings();
+  await submitSignIn(otherAccount.email);
+
+  await screen.findByText('Welcome, Boaz');
+  expect(screen.queryByText(/The river|Private words/)).toBeNull();
+});
+
+test('keeps the journal through signing out and in again', async () => {
+  const {account} = await launchSignedIn({arrange: (journal) => createTestEntry(journal)});
+  await signOutFromSettings();
+  await submitSignIn(account.email);
+  expect(await screen.findByText('The river')).toBeVisible();
+});
+
+test('opens a link after sign-in', async () => {
+  const {email} = await createTestAccount();
+  launchApp(undefined, '/collections');
+  await submitSignIn(email);
+  expect(await screen.findByText('No collections yet')).toBeVisible();
+});

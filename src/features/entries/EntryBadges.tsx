@@ -1,0 +1,24 @@
+import type {EntryKind, EntryStatus} from '@hitherto/domain/entries/entryTypes';
+import type {ReactElement} from 'react';
+import {AppText} from '@/components/ui/AppText';
+import {Badge} from '@/components/ui/Badge';
+import {IconTile} from '@/components/ui/IconTile';
+import {Row} from '@/components/ui/Layout';
+import {KIND_APPEARANCE, STATUS_APPEARANCE} from './entryAppearance';
+
+export function KindLabel({kind}: {kind: EntryKind}): ReactElement {
+  const {label, icon, color} = KIND_APPEARANCE[kind];
+  return (
+    <Row style={{flexShrink: 1}}>
+      <IconTile icon={icon} color={color} size={28} isRound />
+      <AppText variant="label" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+export function StatusBadge({status}: {status: EntryStatus}): ReactElement {
+  const {label, icon, color} = STATUS_APPEARANCE[status];
+  return <Badge text={label} icon={icon} color={color} />;
+}

@@ -1,0 +1,92 @@
+import {router, useLocalSearchParams} from 'expo-router';
+import type {ReactElement} from 'react';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
+import {PendingScreen} from '@/components/PendingScreen';
+import {AppText} from '@/components/ui/AppText';
+import {Badge, BadgeButton} from '@/components/ui/Badge';
+import {Row} from '@/components/ui/Layout';
+import {Screen, ScreenFooter, ScreenScrollView} from '@/components/ui/Screen';
+import {HeaderButton, ScreenHeader} from '@/components/ui/ScreenHeader';
+import {useCollections} from '@/features/collections/useCollections';
+import {FollowUpActions} from '@/features/followUps/FollowUpActions';
+import {FollowUpTimeline} from '@/features/followUps/FollowUpTimeline';
+import {StatusButton} from '@/features/followUps/StatusButton';
+import {ImageGrid} from '@/features/media/ImageGrid';
+import {useMedia} from '@/features/media/useMedia';
+import {EntryClips} from '@/features/recording/EntryClips';
+import {ScriptureCards} from '@/features/scripture/ScriptureCards';
+import {ShareButton} from '@/features/teams/ShareButton';
+import {ShareStatus} from '@/features/teams/ShareStatus';
+import type {Entry} from '@/lib/database/schema/journal';
+import {formatLongDate} from '@/lib/formatting';
+import {KIND_APPEARANCE} from './entryAppearance';
+import {EntryMenuButton} from './EntryMenuButton';
+import {useEntry} from './entryQueries';
+
+function EntryDetail({entry}: {entry: Entry}): ReactElement {
+  const collection = useCollections().data?.find(({id}) => id === entry.collectionId);
+  const images = useMedia(entry.id, 'image').filter(({isDraft}) => !isDraft);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        navigation="back"
+        overline={`${KIND_APPEARANCE[entry.kind].label} · ${formatLongDate(entry.occurredAt)}`}
+        overlineIcon={KIND_APPEARANCE[entry.kind].icon}
+        title={entry.title}
+        actions={
+          <>
+            <ShareButton entry={entry} />
+            <HeaderButton
+              label="Edit entry"
+              icon="create-outline"
+              onPress={() => router.navigate(`/entries/${entry.id}/edit`)}
+            />
+            <EntryMenuButton entry={entry} />
+          </>
+        }
+      />
+      <ScreenScrollView>
+        <Row isWrapping style={{marginVertical: -8, rowGap: 0}}>
+          <StatusButton entry={entry} />
+          {collection && (
+            <BadgeButton
+              label={`Open collection ${collection.name}`}
+              text={collection.name}
+              icon="albums"
+              onPress={() => router.navigate(`/collections/${collection.id}`)}
+            />
+          )}
+          {entry.sourceName !== '' && <Badge text={`Given by ${entry.sourceName}`} icon="person" />}
+        </Row>
+        {entry.body !== '' && (
+          <AppText variant="entryBody" selectable>
+            {entry.body}
+          </AppText>
+        )}
+        <EntryClips entryId={entry.id} />
+        <ImageGrid images={images} />
+        <ScriptureCards scriptureRefs={entry.scriptureRefs} />
+        {entry.tags.length > 0 && (
+          <Row isWrapping>
+            {entry.tags.map((tag) => (
+              <Badge key={tag} text={tag} icon="pricetag" />
+            ))}
+          </Row>
+        )}
+        <ShareStatus entry={entry} />
+        <FollowUpTimeline entry={entry} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <FollowUpActions entry={entry} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export function EntryDetailScreen(): ReactElement {
+  const {entryId} = useLocalSearchParams<{entryId: string}>();
+  const query = useEntry(entryId);
+  if (query.data === undefined) return <PendingScreen title="Entry" query={query} />;
+  return query.data ? <EntryDetail entry={query.data} /> : <NotFoundScreen />;
+}

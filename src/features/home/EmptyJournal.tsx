@@ -1,0 +1,35 @@
+import {router} from 'expo-router';
+import type {ReactElement} from 'react';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {EmptyState} from '@/components/ui/EmptyState';
+import {Column, Row} from '@/components/ui/Layout';
+import {useRecordNewEntry} from '@/features/recording/useRecordNewEntry';
+import {spacing} from '@/styles/tokens';
+
+export function EmptyJournal(): ReactElement {
+  const recordNewEntry = useRecordNewEntry();
+  return (
+    <Column style={{paddingTop: spacing.xxl}}>
+      <EmptyState icon="moon" title={'Your journal is empty.\nRecord your first entry.'}>
+        <Column gap="xs">
+          <AppText variant="quotation" color="textSecondary" isCentered>
+            “Write the vision, and make it plain”
+          </AppText>
+          <AppText variant="captionStrong" color="textTertiary" isCentered>
+            Habakkuk 2:2
+          </AppText>
+        </Column>
+        <Row isWrapping>
+          <Button
+            label="New entry"
+            icon="create-outline"
+            isFlexible
+            onPress={() => router.navigate('/entries/new')}
+          />
+          <Button label="Record" icon="mic" variant="outline" isFlexible onPress={recordNewEntry} />
+        </Row>
+      </EmptyState>
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export function TeamThemes(_props: {teamId: string}): null {
+  return null;
+}

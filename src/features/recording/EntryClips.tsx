@@ -1,0 +1,3 @@
+export function EntryClips(_props: {entryId: string}): null {
+  return null;
+}

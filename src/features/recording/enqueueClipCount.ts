@@ -1,0 +1,2 @@
+import type {Queries} from '@/lib/database/database';
+export async function enqueueClipCount(_db: Queries): Promise<void> {}

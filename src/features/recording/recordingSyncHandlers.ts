@@ -1,0 +1,2 @@
+import type {SyncHandler} from '@/lib/sync/syncHandler';
+export const recordingSyncHandlers: SyncHandler[] = [];

@@ -1,0 +1,3 @@
+export function ResurfacingCard(): null {
+  return null;
+}

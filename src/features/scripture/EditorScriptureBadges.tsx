@@ -1,0 +1,3 @@
+export function EditorScriptureBadges(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditorScriptureTool(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {darkTheme, lightTheme, ThemeContext} from '@/context/theme';
+
+export function ThemeProvider({children}: {children: ReactNode}): ReactElement {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

@@ -1,0 +1,4 @@
+import type {Entry} from '@/lib/database/schema/journal';
+export function ShareStatus(_props: {entry: Entry}): null {
+  return null;
+}
