@@ -68,5 +68,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['dev/DevApp.tsx', 'dev/testing/**', ...TEST_FILES],
+    rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
   {files: ['**/*.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
 ]);

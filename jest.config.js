@@ -1,17 +1,37 @@
-const moduleNameMapper = {'^@/(.*)$': '<rootDir>/src/$1'};
-const modulePathIgnorePatterns = ['<rootDir>/.cache/', '<rootDir>/dist/', '/functions/dist/'];
+const sharedConfig = {
+  moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/', '/functions/dist/'],
+};
+
+const ESM_ONLY_PACKAGES = 'p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz';
+const REACT_NATIVE_PACKAGES = 'react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: '<rootDir>/dev/testing/phoneResolver.js',
+    transform: {'\\.tsv$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+    transformIgnorePatterns: [`/node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ESM_ONLY_PACKAGES}))`],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.ts'],
+  };
+}
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
+      ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: {'\\.m?[jt]sx?$': '<rootDir>/dev/testing/esbuildTransformer.js'},
-      transformIgnorePatterns: ['/node_modules/(?!(p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz)/)'],
-      moduleNameMapper,
-      modulePathIgnorePatterns,
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -3,18 +3,12 @@ import {connectAuthEmulator} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
 import {connectFunctionsEmulator} from 'firebase/functions';
 import type {FirebaseServices} from '@/lib/firebase/firebaseServices';
-import {DEV_PROJECT_ID, type EmulatorPorts} from './emulatorSettings';
+import {DEV_PROJECT_ID, getEmulatorPorts} from './emulatorSettings';
 
 export const DEV_FIREBASE_OPTIONS: FirebaseOptions = {
   projectId: DEV_PROJECT_ID,
   apiKey: 'demo-api-key',
 };
-
-export function getEmulatorPorts(): EmulatorPorts {
-  const ports = process.env.EXPO_PUBLIC_EMULATOR_PORTS;
-  if (!ports) throw new Error('EXPO_PUBLIC_EMULATOR_PORTS is not set: use npm run dev or npm test');
-  return JSON.parse(ports);
-}
 
 export function connectEmulators(firebase: FirebaseServices, host = '127.0.0.1'): void {
   const ports = getEmulatorPorts();

@@ -14,3 +14,9 @@ export const DEV_PORTS: EmulatorPorts = {
   functions: 5001,
   fakeStore: 5002,
 };
+
+export function getEmulatorPorts(): EmulatorPorts {
+  const ports = process.env.EXPO_PUBLIC_EMULATOR_PORTS;
+  if (!ports) throw new Error('EXPO_PUBLIC_EMULATOR_PORTS is not set: use npm run dev or npm test');
+  return JSON.parse(ports);
+}

@@ -130,7 +130,7 @@ async function startFirebaseCli(
 /** Runs `task` while the Auth, Firestore and Functions emulators and the fake store are up. */
 export async function runWithEmulators<Result>(
   options: EmulatorOptions,
-  task: () => Promise<Result>,
+  task: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   requireProgram('Java', ['java']);
   requireProgram('Firebase CLI', ['firebase']);
@@ -154,9 +154,11 @@ export async function runWithEmulators<Result>(
     isPersistent ? directory : null,
   );
   const stopFirebaseCli = await startFirebaseCli(directory, isPersistent);
+  const taskController = new AbortController();
   try {
-    return await Promise.race([interruption, task()]);
+    return await Promise.race([interruption, task(taskController.signal)]);
   } finally {
+    taskController.abort();
     await stopFirebaseCli();
     await stopFakeStore();
   }

@@ -1,5 +1,9 @@
+import {rmSync} from 'node:fs';
 import {runProcess, runScript} from '../../scripts/processes';
+import {TEMPORARY_DIRECTORY} from '../testing/temporaryFiles';
 import {runWithEmulators} from './emulators';
+
+rmSync(TEMPORARY_DIRECTORY, {recursive: true, force: true});
 
 runScript(() =>
   runWithEmulators({name: 'jest'}, () =>

@@ -1,9 +1,8 @@
-import {deleteApp, initializeApp} from 'firebase/app';
-import {initializeAuth, signInWithEmailAndPassword} from 'firebase/auth';
-import {getFirestore, terminate} from 'firebase/firestore';
-import {getFunctions} from 'firebase/functions';
+import {deleteApp} from 'firebase/app';
+import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
+import {terminate} from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
-import type {FirebaseServices} from '@/lib/firebase/firebaseServices';
+import {createFirebaseServices, type FirebaseServices} from '@/lib/firebase/firebaseServices';
 import type {AccountOptions} from '../admin';
 import {connectEmulators, DEV_FIREBASE_OPTIONS} from '../connectEmulators';
 import {TEST_PASSWORD} from '../emulatorSettings';
@@ -14,13 +13,7 @@ export type TestClient = FirebaseServices & AccountOptions;
 const openClients: FirebaseServices[] = [];
 
 export function createSignedOutClient(): FirebaseServices {
-  const app = initializeApp(DEV_FIREBASE_OPTIONS, randomUUID());
-  const client = {
-    app,
-    auth: initializeAuth(app),
-    firestore: getFirestore(app),
-    functions: getFunctions(app),
-  };
+  const client = createFirebaseServices(DEV_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID());
   connectEmulators(client);
   openClients.push(client);
   return client;

@@ -1,0 +1,29 @@
+import {deleteApp} from 'firebase/app';
+import {inMemoryPersistence} from 'firebase/auth';
+import {terminate} from 'firebase/firestore';
+import {randomUUID} from 'node:crypto';
+import {Platform} from 'react-native';
+import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
+import {DEV_FIREBASE_OPTIONS} from '../connectEmulators';
+import {createDevServices, type DevServices} from '../devServices';
+import {createMemoryStorage} from './memoryStorage';
+import {createJournalServices} from './testJournal';
+
+/** The services of one phone: real SQLite and files in a new directory, and the emulators. */
+export function createTestPhone(): DevServices {
+  return createDevServices(
+    {
+      ...createJournalServices(),
+      firebase: createFirebaseServices(DEV_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID()),
+      deviceStorage: createMemoryStorage(),
+      connectivity: {isOnline: () => true, subscribe: () => () => undefined},
+      googleSignIn: null,
+    },
+    Platform.OS,
+  );
+}
+
+export async function closeTestPhone({firebase}: DevServices): Promise<void> {
+  await terminate(firebase.firestore);
+  await deleteApp(firebase.app);
+}

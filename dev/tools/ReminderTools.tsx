@@ -1,0 +1,3 @@
+export function ReminderTools(_props: {onDone: () => void}): null {
+  return null;
+}

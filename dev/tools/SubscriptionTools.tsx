@@ -1,0 +1,3 @@
+export function SubscriptionTools(): null {
+  return null;
+}

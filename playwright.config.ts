@@ -1,0 +1,32 @@
+import {defineConfig} from '@playwright/test';
+
+// dev/scripts/runPlaywright.ts starts the emulators and sets both variables.
+const {CHROMIUM_PATH, METRO_PORT} = process.env;
+const baseURL = `http://localhost:${METRO_PORT}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: {timeout: 30_000},
+  workers: 1,
+  reporter: 'list',
+  forbidOnly: true,
+  projects: [
+    {name: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: '*.screens.ts', timeout: 600_000},
+  ],
+  use: {
+    baseURL,
+    viewport: {width: 390, height: 844},
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: CHROMIUM_PATH},
+  },
+  webServer: {
+    command: `expo start dev --localhost --port ${METRO_PORT}`,
+    // Requesting the bundle makes Metro build it before the first test starts.
+    url: `${baseURL}/dev/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    timeout: 600_000,
+    env: {CI: 'true'},
+  },
+});
