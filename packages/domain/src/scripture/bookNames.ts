@@ -67,3 +67,8 @@ export const BOOK_NAMES: Record<string, string> = {
   Jude: 'Jude',
   Rev: 'Revelation',
 };
+
+/** Falls back to the id, because a shared entry can hold a `book` that this build does not know. */
+export function getBookName(book: string): string {
+  return BOOK_NAMES[book] ?? book;
+}

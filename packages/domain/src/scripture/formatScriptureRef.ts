@@ -1,10 +1,10 @@
-import {BOOK_NAMES} from './bookNames';
+import {getBookName} from './bookNames';
 import type {Passage} from './scriptureRef';
 import {getChapterCount, getVerseCount} from './versification';
 
 /** Returns, for example, `John 3` or `Psalm 23`. */
 export function formatChapter(book: string, chapter: number): string {
-  return `${book === 'Ps' ? 'Psalm' : (BOOK_NAMES[book] ?? book)} ${chapter}`;
+  return `${book === 'Ps' ? 'Psalm' : getBookName(book)} ${chapter}`;
 }
 
 /** Returns, for example, `John 3:16`, `Romans 8:28–30`, or `Psalm 23` for a whole chapter. */
