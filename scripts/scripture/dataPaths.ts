@@ -7,3 +7,4 @@ export const NAVES_TOPICS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'navesTopics.ts
 export const MODERN_TOPICS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'modernTopics.tsv');
 export const MODERN_WORDS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'modernWords.tsv');
 export const WELL_KNOWN_PASSAGES_PATH = path.join(BIBLE_DATA_DIRECTORY, 'wellKnownPassages.txt');
+export const RELATED_WORDS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'relatedWords.tsv');

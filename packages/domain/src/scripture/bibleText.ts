@@ -14,3 +14,8 @@ export function parseBibleRows(rows: string): BibleVerse[] {
       return {osisId, text};
     });
 }
+
+/** Returns, for example, `John.3`. */
+export function getChapterId({osisId}: BibleVerse): string {
+  return osisId.slice(0, osisId.lastIndexOf('.'));
+}

@@ -29,3 +29,7 @@ export function listVerseNumbers(passage: Passage): number[] {
   const verseCount = getLastVerse(passage) - passage.verseStart + 1;
   return Array.from({length: verseCount}, (_, index) => passage.verseStart + index);
 }
+
+export function listVerseOsisIds(passage: Passage): string[] {
+  return listVerseNumbers(passage).map((verse) => `${passage.book}.${passage.chapter}.${verse}`);
+}
