@@ -3,8 +3,10 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/', '/functions/dist/'],
 };
 
-const ESM_ONLY_PACKAGES = 'p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz';
-const REACT_NATIVE_PACKAGES = 'react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
+const ESM_ONLY_PACKAGES =
+  'p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz|@mediabunny';
+const REACT_NATIVE_PACKAGES =
+  'react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
 
 function createPhoneProject(platform) {
   return {

@@ -17,6 +17,8 @@ const openPhones = new Set<DevServices>();
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 beforeEach(() => {
+  // SQLite and the emulators answer at any moment, so not every update can happen inside `act`.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);
     return {remove: () => appStateListeners.delete(listener)};
@@ -39,7 +41,7 @@ function getOpenJournal(session: Session | undefined): Journal {
 
 export interface RenderedApp {
   services: DevServices;
-  /** The running app's journal. Writes through it show on screen; wrap them in `act`. */
+  /** The running app's journal. Writes through it show on screen. */
   getJournal: () => Journal;
 }
 
