@@ -1,6 +1,6 @@
 import {Asset} from 'expo-asset';
 import {del, delMany, get, keys, set} from 'idb-keyval';
-import type {FileStorage} from '@/lib/device/fileStorage';
+import type {FileStorage, OpenFile, TemporaryFile} from '@/lib/device/fileStorage';
 
 const objectUrls = new Map<string, string>();
 
@@ -16,6 +16,29 @@ function readDataUrl(blob: Blob): Promise<string> {
 async function copyFile(sourceUri: string, path: string): Promise<void> {
   await set(path, await (await fetch(sourceUri)).blob());
   objectUrls.delete(path);
+}
+
+async function openFile(uri: string): Promise<OpenFile> {
+  const blob = await (await fetch(uri)).blob();
+  return {
+    byteCount: blob.size,
+    read: async (offset, byteCount) =>
+      new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
+    close: () => undefined,
+  };
+}
+
+function createTemporaryFile(): TemporaryFile {
+  const parts: BlobPart[] = [];
+  let url = '';
+  return {
+    write: (bytes) => void parts.push(bytes.slice()),
+    finish() {
+      url = URL.createObjectURL(new Blob(parts));
+      return url;
+    },
+    remove: () => URL.revokeObjectURL(url),
+  };
 }
 
 /** Keeps each file's bytes in IndexedDB, because a `blob:` URL does not survive a reload. */
@@ -39,4 +62,10 @@ export const browserFileStorage: FileStorage = {
     await delMany((await keys<string>()).filter((key) => key.startsWith(`${path}/`)));
   },
   readAssetText: async (moduleId) => (await fetch(Asset.fromModule(moduleId).uri)).text(),
+  openFile,
+  createTemporaryFile,
+  // Temporary files are `blob:` URLs, which are seekable and end with the page.
+  stageDocument: async (sourceUri) => sourceUri,
+  removeTemporaryFiles: async () => undefined,
+  getFreeByteCount: async () => (await navigator.storage.estimate()).quota ?? Infinity,
 };

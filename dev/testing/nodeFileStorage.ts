@@ -1,8 +1,41 @@
-import {existsSync} from 'node:fs';
-import {cp, readFile, rm} from 'node:fs/promises';
-import {join} from 'node:path';
+import {
+  closeSync,
+  existsSync,
+  fstatSync,
+  mkdirSync,
+  openSync,
+  readSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import {cp, readFile, rm, statfs} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
-import type {FileStorage} from '@/lib/device/fileStorage';
+import type {FileStorage, OpenFile, TemporaryFile} from '@/lib/device/fileStorage';
+
+const TEMPORARY_PATH = 'transfers';
+
+async function openFile(uri: string): Promise<OpenFile> {
+  const descriptor = openSync(fileURLToPath(uri), 'r');
+  return {
+    byteCount: fstatSync(descriptor).size,
+    async read(offset, byteCount) {
+      const bytes = new Uint8Array(byteCount);
+      return bytes.subarray(0, readSync(descriptor, bytes, 0, byteCount, offset));
+    },
+    close: () => closeSync(descriptor),
+  };
+}
+
+function createFile(filePath: string): TemporaryFile {
+  mkdirSync(dirname(filePath), {recursive: true});
+  writeFileSync(filePath, '');
+  return {
+    write: (bytes) => writeFileSync(filePath, bytes, {flag: 'a'}),
+    finish: () => pathToFileURL(filePath).href,
+    remove: () => rmSync(filePath, {force: true}),
+  };
+}
 
 export function createNodeFileStorage(documentsDirectory: string): FileStorage {
   const resolvePath = (path: string): string => join(documentsDirectory, path);
@@ -20,5 +53,17 @@ export function createNodeFileStorage(documentsDirectory: string): FileStorage {
     removeDirectory: (path) => rm(resolvePath(path), {force: true, recursive: true}),
     // The Bible is the app's only text asset.
     readAssetText: () => readFile('data/bible/worldEnglishBible.tsv', 'utf8'),
+    openFile,
+    createTemporaryFile: (fileName) => createFile(resolvePath(`${TEMPORARY_PATH}/${fileName}`)),
+    async stageDocument(sourceUri) {
+      const path = `${TEMPORARY_PATH}/document`;
+      await copyFile(sourceUri, path);
+      return pathToFileURL(resolvePath(path)).href;
+    },
+    removeTemporaryFiles: () => rm(resolvePath(TEMPORARY_PATH), {force: true, recursive: true}),
+    async getFreeByteCount() {
+      const {bavail, bsize} = await statfs(documentsDirectory);
+      return bavail * bsize;
+    },
   };
 }
