@@ -18,7 +18,7 @@ const CLASS_BY_SYNSET_TYPE: Record<string, WordClass> = {
 /** The weight of each class of one lemma: its tagged occurrences, plus a little per sense. */
 export type ClassWeights = Map<WordClass, number>;
 
-function readRows(fileName: string): string[][] {
+export function readRows(fileName: string): string[][] {
   const lines = readFileSync(path.join(WORDNET_DIRECTORY, fileName), 'utf8').split('\n');
   return lines.filter((line) => /^\S/.test(line)).map((line) => line.trim().split(' '));
 }
