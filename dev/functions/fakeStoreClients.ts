@@ -1,6 +1,7 @@
 import {createAppStoreClient} from '../../functions/src/subscription/stores/appStoreClient';
 import {createGooglePlayClient} from '../../functions/src/subscription/stores/googlePlayClient';
 import type {StoreClients} from '../../functions/src/subscription/stores/storeClient';
+import {getEmulatorPorts} from '../emulatorSettings';
 
 /** The production clients, with the fake store's addresses and keys. */
 export function createStoreClients(storeUrl: string): StoreClients {
@@ -20,5 +21,5 @@ export function createStoreClients(storeUrl: string): StoreClients {
 }
 
 export function getFakeStoreUrl(): string {
-  return `http://127.0.0.1:${JSON.parse(process.env.EXPO_PUBLIC_EMULATOR_PORTS ?? '').fakeStore}`;
+  return `http://127.0.0.1:${getEmulatorPorts().fakeStore}`;
 }

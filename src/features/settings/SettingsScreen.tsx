@@ -8,6 +8,7 @@ import {useServices} from '@/context/services';
 import {DataSettings} from '@/features/backup/DataSettings';
 import {useProfile} from '@/features/profile/useProfile';
 import {ReminderSettings} from '@/features/resurfacing/ReminderSettings';
+import {SubscriptionSettings} from '@/features/subscription/SubscriptionSettings';
 import {SignOutRow} from './SignOutRow';
 import {SyncStatusRows} from './SyncStatusRows';
 
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
           <SyncStatusRows />
         </ListGroup>
         <ReminderSettings />
+        <SubscriptionSettings />
         <DataSettings />
         <ListGroup>
           <SignOutRow />

@@ -1,0 +1,75 @@
+import {MIN_PATTERN_ENTRY_COUNT} from '@hitherto/domain/insights/limits';
+import {
+  FREE_CLIP_COUNT,
+  FREE_CLIP_DURATION_SEC,
+  MAX_CLIP_DURATION_SEC,
+  MAX_DAILY_TRANSCRIPTION_SEC,
+} from '@hitherto/domain/recording/limits';
+import {MAX_TEAM_MEMBER_COUNT} from '@hitherto/domain/teams/limits';
+import {secondsInHour, secondsInMinute} from 'date-fns/constants';
+import type {IconName} from '@/components/ui/Icon';
+import type {ColorName} from '@/styles/colors';
+import type {PremiumFeature} from './usePremiumGate';
+
+export interface PremiumBenefit {
+  feature: PremiumFeature;
+  icon: IconName;
+  color: ColorName;
+  /** The Paywall's title when this feature opened it. */
+  headline: string;
+  title: string;
+  description: string;
+}
+
+const PREMIUM_BENEFITS: PremiumBenefit[] = [
+  {
+    feature: 'recording',
+    icon: 'mic',
+    color: 'needsPrayer',
+    headline: 'Keep recording',
+    title: 'Unlimited recordings',
+    description: `Up to ${MAX_CLIP_DURATION_SEC / secondsInMinute} minutes each. The free plan has ${FREE_CLIP_COUNT}, of up to ${FREE_CLIP_DURATION_SEC / secondsInMinute} minutes.`,
+  },
+  {
+    feature: 'transcription',
+    icon: 'document-text',
+    color: 'vision',
+    headline: 'Turn your voice into text',
+    title: 'Voice to text',
+    description: `A first draft to edit, from up to ${MAX_DAILY_TRANSCRIPTION_SEC / secondsInHour} hours of English a day.`,
+  },
+  {
+    feature: 'insights',
+    icon: 'sparkles',
+    color: 'dream',
+    headline: 'See what keeps coming back',
+    title: 'Patterns in your journal',
+    description: `Recurring themes, seasons and words, from ${MIN_PATTERN_ENTRY_COUNT} entries on.`,
+  },
+  {
+    feature: 'suggestions',
+    icon: 'book',
+    color: 'scripture',
+    headline: 'Find verses for this entry',
+    title: 'Scripture suggestions',
+    description: 'Up to 5 verses that match an entry’s words.',
+  },
+  {
+    feature: 'teams',
+    icon: 'people',
+    color: 'word',
+    headline: 'Gather your team',
+    title: 'Your own teams',
+    description: `Up to ${MAX_TEAM_MEMBER_COUNT} people each. They join for free.`,
+  },
+];
+
+/** `feature` is a route parameter, so it can be anything. */
+export function findBenefit(feature: string | undefined): PremiumBenefit | undefined {
+  return PREMIUM_BENEFITS.find((benefit) => benefit.feature === feature);
+}
+
+export function listBenefits(leadingBenefit: PremiumBenefit | undefined): PremiumBenefit[] {
+  const otherBenefits = PREMIUM_BENEFITS.filter((benefit) => benefit !== leadingBenefit);
+  return leadingBenefit ? [leadingBenefit, ...otherBenefits] : otherBenefits;
+}
