@@ -123,6 +123,31 @@ describe('date clusters', () => {
   });
 });
 
+describe('scriptures', () => {
+  const cite = (...verses) => ({
+    scriptureRefs: verses.map((verseStart) => ({
+      book: 'Isa',
+      chapter: 43,
+      verseStart,
+      verseEnd: null,
+    })),
+  });
+
+  test('labels a passage that two entries cite', async () => {
+    expect(getLabels((await analyze([cite(19), cite(19)])).scriptures)).toEqual(['Isaiah 43:19']);
+  });
+
+  test('counts different verses of a chapter together, once per entry', async () => {
+    expect((await analyze([cite(2, 19), cite(19)])).scriptures).toMatchObject([
+      {label: 'Isaiah 43', entryIndexes: [0, 1]},
+    ]);
+  });
+
+  test('omits a chapter that one entry cites', async () => {
+    expect((await analyze([cite(2, 19), FILLER])).scriptures).toEqual([]);
+  });
+});
+
 describe('deleted entries and hidden themes', () => {
   test('drops a deleted entry from themes, words and date clusters', async () => {
     const {themes, recurringWords, dateClusters} = await analyze(RIVER_SUMMER, {

@@ -1,4 +1,5 @@
 import type {CalendarDate} from '../dates/calendarDate';
+import {rankCitedScriptures} from './citedScriptures';
 import {createCluster, groupTerms, type TermCluster} from './clusterTerms';
 import {findAssociatedPairs, type YieldControl} from './cooccurrence';
 import {type EntryRange, findDateClusters} from './dateClusters';
@@ -34,6 +35,7 @@ export interface Patterns {
   themes: Theme[];
   recurringWords: TermUsage[];
   dateClusters: DateCluster[];
+  scriptures: TermUsage[];
 }
 
 const MAX_CLUSTERED_TERM_COUNT = 250;
@@ -123,5 +125,6 @@ export async function computePatterns(
       .slice(0, MAX_RECURRING_WORD_COUNT)
       .map(toTermUsage),
     dateClusters: ranges.map((range) => toDateCluster(range, terms, entryIds.length)),
+    scriptures: rankCitedScriptures(index.citations),
   };
 }

@@ -13,6 +13,15 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
   return toCalendarDate(addMonths(parseCalendarDate(`${date.slice(0, 7)}-01`), monthOffset));
 }
 
+export function filterByMonth(
+  entryIndexes: number[],
+  entryDates: CalendarDate[],
+  monthStart: CalendarDate,
+): number[] {
+  const monthPrefix = monthStart.slice(0, 7);
+  return entryIndexes.filter((entryIndex) => entryDates[entryIndex]!.startsWith(monthPrefix));
+}
+
 /** Groups `entryIndexes` into the CHART_MONTH_COUNT months that end with the month of `endDate`. */
 export function groupByMonth(
   entryIndexes: number[],
@@ -21,10 +30,6 @@ export function groupByMonth(
 ): MonthBucket[] {
   return Array.from({length: CHART_MONTH_COUNT}, (_, monthIndex) => {
     const monthStart = getMonthStart(endDate, monthIndex + 1 - CHART_MONTH_COUNT);
-    const monthPrefix = monthStart.slice(0, 7);
-    return {
-      monthStart,
-      entryIndexes: entryIndexes.filter((index) => entryDates[index]!.startsWith(monthPrefix)),
-    };
+    return {monthStart, entryIndexes: filterByMonth(entryIndexes, entryDates, monthStart)};
   });
 }

@@ -1,4 +1,6 @@
 import type {CalendarDate} from '../dates/calendarDate';
+import type {Passage} from '../scripture/scriptureRef';
+import type {Citation} from './citedScriptures';
 import type {EntryTerms} from './extractEntryTerms';
 import {getTagKey, getWordKey} from './termKeys';
 
@@ -6,6 +8,7 @@ export interface DatedEntryTerms {
   id: string;
   occurredAt: CalendarDate;
   terms: EntryTerms;
+  scriptureRefs?: Passage[];
 }
 
 /** One spelling of a term, as a word or as a tag. */
@@ -32,12 +35,13 @@ export class TermIndex {
   readonly entryDates: CalendarDate[] = [];
   readonly entryWordCounts: number[] = [];
   readonly termsByKey = new Map<string, Term>();
+  readonly citations: Citation[] = [];
   wordCount = 0;
   private readonly wordForms = new Map<string, TermForm>();
   private readonly tagForms = new Map<string, TermForm>();
 
-  /** Entries must be added in ascending order of `occurredAt`, then `id`. */
-  addEntry({id, occurredAt, terms}: DatedEntryTerms): void {
+  /** Entries must be added in ascending order of `occurredAt`. */
+  addEntry({id, occurredAt, terms, scriptureRefs = []}: DatedEntryTerms): void {
     const entryIndex = this.entryIds.push(id) - 1;
     this.entryDates.push(occurredAt);
     this.entryWordCounts.push(terms.wordCount);
@@ -54,6 +58,7 @@ export class TermIndex {
     for (const tag of terms.tags) {
       addOccurrence(this.tagForms.get(tag) ?? this.addTagForm(tag), entryIndex);
     }
+    for (const passage of scriptureRefs) this.citations.push({entryIndex, passage});
   }
 
   private addWordForm(text: string): TermForm {

@@ -7,6 +7,8 @@ import {
 } from './limits';
 
 export interface VisibleDateCluster {
+  /** Stays the same when a deletion moves `startDate`. */
+  key: string;
   startDate: CalendarDate;
   endDate: CalendarDate;
   themeLabels: string[];
@@ -19,6 +21,7 @@ export interface VisiblePatterns extends Pick<Patterns, 'entryIds' | 'entryDates
   themes: Theme[];
   recurringWords: TermUsage[];
   dateClusters: VisibleDateCluster[];
+  scriptures: TermUsage[];
 }
 
 export interface PatternFilter {
@@ -27,6 +30,7 @@ export interface PatternFilter {
 }
 
 const MAX_VISIBLE_WORD_COUNT = 18;
+const MAX_VISIBLE_SCRIPTURE_COUNT = 5;
 const MAX_THEME_LABEL_COUNT = 3;
 
 function sortByEntryCount<Usage extends TermUsage>(usages: Usage[]): Usage[] {
@@ -35,13 +39,15 @@ function sortByEntryCount<Usage extends TermUsage>(usages: Usage[]): Usage[] {
 
 /** Removes deleted entries and hidden themes from a stored result, without a recompute. */
 export function selectVisiblePatterns(
-  {entryIds, entryDates, themes, recurringWords, dateClusters}: Patterns,
+  {entryIds, entryDates, themes, recurringWords, dateClusters, scriptures}: Patterns,
   {existingEntryIds, hiddenTermKeys}: PatternFilter,
 ): VisiblePatterns {
   const isExisting = entryIds.map((entryId) => existingEntryIds.has(entryId));
   const entryCount = isExisting.filter(Boolean).length;
   const keepExisting = (entryIndexes: number[]): number[] =>
-    entryCount === entryIds.length ? entryIndexes : entryIndexes.filter((i) => isExisting[i]);
+    entryCount === entryIds.length
+      ? entryIndexes
+      : entryIndexes.filter((index) => isExisting[index]);
 
   const selectUsages = <Usage extends TermUsage>(usages: Usage[], maxCount: number): Usage[] =>
     usages
@@ -51,12 +57,14 @@ export function selectVisiblePatterns(
       .slice(0, maxCount);
 
   const selectDateCluster = ({first, last, leadingThemes}: DateCluster): VisibleDateCluster[] => {
-    const entryIndexes = keepExisting(Array.from({length: last - first + 1}, (_, i) => first + i));
+    const entryIndexes = keepExisting(
+      Array.from({length: last - first + 1}, (_, offset) => first + offset),
+    );
     if (entryIndexes.length < MIN_DATE_CLUSTER_ENTRY_COUNT) return [];
     const startDate = entryDates[entryIndexes[0]!]!;
     const endDate = entryDates[entryIndexes.at(-1)!]!;
     const themeLabels = selectUsages(leadingThemes, MAX_THEME_LABEL_COUNT).map(({label}) => label);
-    return [{startDate, endDate, themeLabels, entryIndexes}];
+    return [{key: `${first}-${last}`, startDate, endDate, themeLabels, entryIndexes}];
   };
 
   return {
@@ -66,5 +74,6 @@ export function selectVisiblePatterns(
     themes: selectUsages(themes, MAX_VISIBLE_THEME_COUNT),
     recurringWords: sortByEntryCount(selectUsages(recurringWords, MAX_VISIBLE_WORD_COUNT)),
     dateClusters: dateClusters.flatMap(selectDateCluster),
+    scriptures: sortByEntryCount(selectUsages(scriptures, MAX_VISIBLE_SCRIPTURE_COUNT)),
   };
 }

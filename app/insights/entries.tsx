@@ -1,0 +1,1 @@
+export {InsightEntriesScreen as default} from '@/features/insights/InsightEntriesScreen';
