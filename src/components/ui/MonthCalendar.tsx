@@ -19,6 +19,12 @@ import {Touchable} from './Touchable';
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 
+/** What to draw under a day's number, with its description for screen readers. */
+export interface DayMarker {
+  description: string;
+  content: ReactNode;
+}
+
 interface MonthCalendarProps {
   /** Any day of the month to show. */
   visibleDate: CalendarDate;
@@ -27,8 +33,7 @@ interface MonthCalendarProps {
   onSelect: (date: CalendarDate) => void;
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
-  /** What to draw under a day's number, with its description for screen readers. */
-  getDayMarker?: (date: CalendarDate) => {description: string; content: ReactNode} | undefined;
+  getDayMarker?: (date: CalendarDate) => DayMarker | undefined;
 }
 
 export function MonthCalendar({

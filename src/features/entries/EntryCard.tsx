@@ -1,7 +1,7 @@
 import {formatScriptureRef} from '@hitherto/domain/scripture/formatScriptureRef';
 import {normalizeLine} from '@hitherto/domain/text/textSchemas';
 import {router} from 'expo-router';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Card} from '@/components/ui/Card';
 import {Icon, type IconName} from '@/components/ui/Icon';
@@ -23,12 +23,23 @@ function Attachment({icon, text}: {icon: IconName; text: string}): ReactElement 
   );
 }
 
-export function EntryCard({entry}: {entry: EntrySummary}): ReactElement {
+interface EntryCardProps {
+  entry: EntrySummary;
+  /** Replace the plain title and excerpt, for example to highlight a match. */
+  title?: ReactNode;
+  excerpt?: ReactNode;
+}
+
+export function EntryCard({
+  entry,
+  title = entry.title,
+  excerpt = normalizeLine(entry.excerpt),
+}: EntryCardProps): ReactElement {
   const today = useToday();
-  const {id, kind, status, title, excerpt, occurredAt, imageCount, audioDurationSec} = entry;
+  const {id, kind, status, occurredAt, imageCount, audioDurationSec} = entry;
   const [firstRef] = entry.scriptureRefs;
   const label = [
-    title,
+    entry.title,
     KIND_APPEARANCE[kind].label,
     STATUS_APPEARANCE[status].label,
     formatLongDate(occurredAt),
@@ -47,9 +58,9 @@ export function EntryCard({entry}: {entry: EntrySummary}): ReactElement {
         <AppText variant="cardTitle" numberOfLines={2}>
           {title}
         </AppText>
-        {excerpt !== '' && (
+        {entry.excerpt !== '' && (
           <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-            {normalizeLine(excerpt)}
+            {excerpt}
           </AppText>
         )}
       </Column>

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,41 +9,47 @@ import {SectionLabel} from '@/components/ui/Section';
 import {formatMonth} from '@/lib/formatting';
 import {contentColumn, spacing} from '@/styles/tokens';
 import {EntryCard} from './EntryCard';
-import type {EntryFilter, EntrySummary} from './entryListRepository';
+import {type EntryFilter, type EntrySummary, listEntries} from './entryListRepository';
 import {useEntryPages} from './entryQueries';
 
 // Leaves the last card clear of Home's floating control.
 const END_PADDING = 84;
 
-/** A string is a month heading. */
-type ListItem = EntrySummary | string;
-
-function insertMonthHeadings(entries: EntrySummary[]): ListItem[] {
+/** Returns the entries with a month heading, as a string, before each month's first. */
+function insertMonthHeadings<Item extends EntrySummary>(entries: Item[]): (Item | string)[] {
   return entries.flatMap((entry, index) => {
     const isSameMonth = entries[index - 1]?.occurredAt.slice(0, 7) === entry.occurredAt.slice(0, 7);
     return isSameMonth ? [entry] : [formatMonth(entry.occurredAt), entry];
   });
 }
 
-function renderItem({item}: {item: ListItem}): ReactElement {
-  return (
-    <View style={[contentColumn, typeof item === 'string' ? styles.heading : styles.card]}>
-      {typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <EntryCard entry={item} />}
-    </View>
-  );
-}
-
-interface EntryListProps {
-  filter: EntryFilter;
+interface ListProps {
   header?: ReactNode;
   emptyState: ReactNode;
   onScroll?: (offset: number) => void;
 }
 
-/** The entries that match `filter`, by month, paged from SQLite. */
-export function EntryList({filter, header, emptyState, onScroll}: EntryListProps): ReactElement {
+interface PagedEntryListProps<Item> extends ListProps {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderCard: (entry: Item) => ReactElement;
+}
+
+export function PagedEntryList<Item extends EntrySummary>({
+  query,
+  renderCard,
+  header,
+  emptyState,
+  onScroll,
+}: PagedEntryListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  const query = useEntryPages(filter);
+
+  function renderItem({item}: {item: Item | string}): ReactElement {
+    return (
+      <View style={[contentColumn, typeof item === 'string' ? styles.heading : styles.card]}>
+        {typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : renderCard(item)}
+      </View>
+    );
+  }
 
   return (
     <FlashList
@@ -66,6 +73,20 @@ export function EntryList({filter, header, emptyState, onScroll}: EntryListProps
           <QueryContent query={query}>{() => emptyState}</QueryContent>
         </View>
       }
+    />
+  );
+}
+
+/** The entries that match `filter`, by month, paged from SQLite. */
+export function EntryList({filter, ...listProps}: ListProps & {filter: EntryFilter}): ReactElement {
+  const query = useEntryPages(['entryPages', filter], (journal, cursor) =>
+    listEntries(journal, filter, cursor),
+  );
+  return (
+    <PagedEntryList
+      query={query}
+      renderCard={(entry) => <EntryCard entry={entry} />}
+      {...listProps}
     />
   );
 }

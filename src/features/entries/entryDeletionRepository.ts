@@ -1,12 +1,15 @@
 import {DELETED_ENTRY_RETENTION_DAYS} from '@hitherto/domain/entries/limits';
 import {millisecondsInDay} from 'date-fns/constants';
-import {and, eq, inArray, isNotNull, lte, type SQL} from 'drizzle-orm/sql';
+import {and, desc, eq, inArray, isNotNull, lte, type SQL, sql} from 'drizzle-orm/sql';
 import {deleteMediaRows, removeMediaFiles} from '@/features/media/mediaRepository';
 import {unshareEntryEverywhere} from '@/features/teams/unshareEntryEverywhere';
 import {drafts, entries, media} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
 import {updateEntryIndexes} from './entryIndexes';
+import {type EntrySummary, entrySummaryColumns} from './entryListRepository';
 import {updateEntryRow} from './entryRepository';
+
+const RETENTION_MS = DELETED_ENTRY_RETENTION_DAYS * millisecondsInDay;
 
 /** Hides the entry until it is restored or purged, and removes its shares. */
 export function deleteEntry(journal: Journal, entryId: string): Promise<void> {
@@ -24,6 +27,25 @@ export function restoreEntry(journal: Journal, entryId: string): Promise<void> {
     await updateEntryRow(db, entryId, {deletedAt: null}, journal.clock.getTime());
     await updateEntryIndexes(db, entryId);
   });
+}
+
+export interface DeletedEntry extends EntrySummary {
+  /** When the retention period ends. */
+  purgeAt: number;
+}
+
+/** Returns the entries that can still be restored, most recently deleted first. */
+export function listDeletedEntries(journal: Journal): Promise<DeletedEntry[]> {
+  return journal.database.read((db) =>
+    db
+      .select({
+        ...entrySummaryColumns,
+        purgeAt: sql<number>`${entries.deletedAt} + ${RETENTION_MS}`,
+      })
+      .from(entries)
+      .where(isNotNull(entries.deletedAt))
+      .orderBy(desc(entries.deletedAt)),
+  );
 }
 
 async function purgeEntries(journal: Journal, condition: SQL): Promise<void> {
@@ -45,6 +67,6 @@ export function purgeEntry(journal: Journal, entryId: string): Promise<void> {
 
 /** Erases the entries whose retention period has ended. */
 export function purgeDeletedEntries(journal: Journal): Promise<void> {
-  const cutoff = journal.clock.getTime() - DELETED_ENTRY_RETENTION_DAYS * millisecondsInDay;
+  const cutoff = journal.clock.getTime() - RETENTION_MS;
   return purgeEntries(journal, lte(entries.deletedAt, cutoff));
 }

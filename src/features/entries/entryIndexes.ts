@@ -1,5 +1,6 @@
 import {extractEntryTerms} from '@hitherto/domain/insights/extractEntryTerms';
 import {and, eq} from 'drizzle-orm/sql';
+import {addToSearchIndex, removeFromSearchIndex} from '@/features/search/searchIndex';
 import type {Queries} from '@/lib/database/database';
 import {entryTerms} from '@/lib/database/schema/insights';
 import {entries, entryTags, media} from '@/lib/database/schema/journal';
@@ -19,6 +20,7 @@ async function listTranscripts(db: Queries, entryId: string): Promise<string[]> 
 export async function updateEntryIndexes(db: Queries, entryId: string): Promise<void> {
   await db.delete(entryTags).where(eq(entryTags.entryId, entryId));
   await db.delete(entryTerms).where(eq(entryTerms.entryId, entryId));
+  await removeFromSearchIndex(db, entryId);
 
   const entry = await db.select().from(entries).where(eq(entries.id, entryId)).get();
   if (!entry || entry.deletedAt !== null) return;
@@ -31,6 +33,7 @@ export async function updateEntryIndexes(db: Queries, entryId: string): Promise<
         tags.map((tag) => ({entryId, tag, occurredAt, createdAt, kind, status, collectionId})),
       );
   }
+  await addToSearchIndex(db, entryId);
   const transcripts = await listTranscripts(db, entryId);
   await db.insert(entryTerms).values({entryId, terms: extractEntryTerms({...entry, transcripts})});
 }

@@ -1,5 +1,15 @@
 import type {EntryKind, EntryStatus} from '@hitherto/domain/entries/entryTypes';
-import {and, count, desc, eq, isNull, type SQL, sql} from 'drizzle-orm/sql';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  isNull,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm/sql';
 import type {Queries} from '@/lib/database/database';
 import {entries, type Entry, entryTags} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
@@ -12,8 +22,8 @@ export interface EntryFilter {
   status?: EntryStatus;
   tag?: string;
   collectionId?: string;
-  /** Only entries of this calendar date. */
-  occurredAt?: string;
+  /** A day (`2026-05-12`) or a month (`2026-05`). */
+  datePrefix?: string;
   entryIds?: string[];
 }
 
@@ -42,8 +52,15 @@ export const entrySummaryColumns = {
   audioDurationSec: sql<number | null>`(select sum(media.duration_sec) ${SAVED_MEDIA})`,
 };
 
+interface PageRequest {
+  filter: EntryFilter;
+  cursor: EntryCursor | null;
+  /** Narrows the page further, given the column that holds the entry's id. */
+  createCondition?: (entryId: SQLWrapper) => SQL;
+}
+
 /** Selects the ids of one page from an index alone: the tag's when there is one, else the entries'. */
-function selectPageIds(db: Queries, filter: EntryFilter, cursor: EntryCursor | null): SQL {
+function selectPageIds(db: Queries, {filter, cursor, createCondition}: PageRequest): SQL {
   const source = filter.tag ? entryTags : entries;
   const id = filter.tag ? entryTags.entryId : entries.id;
   const conditions = [
@@ -51,11 +68,12 @@ function selectPageIds(db: Queries, filter: EntryFilter, cursor: EntryCursor | n
     filter.kind && eq(source.kind, filter.kind),
     filter.status && eq(source.status, filter.status),
     filter.collectionId && eq(source.collectionId, filter.collectionId),
-    filter.occurredAt && eq(source.occurredAt, filter.occurredAt),
+    filter.datePrefix && between(source.occurredAt, filter.datePrefix, `${filter.datePrefix}-31`),
     filter.entryIds &&
       sql`${id} in (select value from json_each(${JSON.stringify(filter.entryIds)}))`,
     cursor &&
       sql`(${source.occurredAt}, ${source.createdAt}, ${id}) < (${cursor.occurredAt}, ${cursor.createdAt}, ${cursor.id})`,
+    createCondition?.(id),
   ];
   return db
     .select({id})
@@ -66,19 +84,21 @@ function selectPageIds(db: Queries, filter: EntryFilter, cursor: EntryCursor | n
     .getSQL();
 }
 
+export function selectEntryPage(db: Queries, request: PageRequest): Promise<EntrySummary[]> {
+  return db
+    .select(entrySummaryColumns)
+    .from(entries)
+    .where(sql`${entries.id} in (${selectPageIds(db, request)})`)
+    .orderBy(desc(entries.occurredAt), desc(entries.createdAt), desc(entries.id));
+}
+
 /** Returns one page, newest first. */
 export function listEntries(
   journal: Journal,
   filter: EntryFilter = {},
   cursor: EntryCursor | null = null,
 ): Promise<EntrySummary[]> {
-  return journal.database.read((db) =>
-    db
-      .select(entrySummaryColumns)
-      .from(entries)
-      .where(sql`${entries.id} in (${selectPageIds(db, filter, cursor)})`)
-      .orderBy(desc(entries.occurredAt), desc(entries.createdAt), desc(entries.id)),
-  );
+  return journal.database.read((db) => selectEntryPage(db, {filter, cursor}));
 }
 
 export interface EntryCounts {

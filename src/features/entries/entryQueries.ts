@@ -1,18 +1,19 @@
 import {
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useJournal, useJournalQuery} from '@/context/journal';
 import {entries, type Entry, entryTags, media} from '@/lib/database/schema/journal';
+import {searchDocuments} from '@/lib/database/schema/search';
+import type {Journal} from '@/lib/journal';
 import {
   countEntries,
   ENTRY_PAGE_SIZE,
   type EntryCounts,
   type EntryCursor,
-  type EntryFilter,
   type EntrySummary,
-  listEntries,
   listTags,
 } from './entryListRepository';
 import {getEntry} from './entryRepository';
@@ -29,16 +30,19 @@ export function useTags(): UseQueryResult<{tag: string; entryCount: number}[]> {
   return useJournalQuery(['tags'], [entryTags], listTags);
 }
 
-export function useEntryPages(filter: EntryFilter): UseInfiniteQueryResult<EntrySummary[]> {
+export function useEntryPages<Item extends EntrySummary>(
+  queryKey: QueryKey,
+  loadPage: (journal: Journal, cursor: EntryCursor | null) => Promise<Item[]>,
+): UseInfiniteQueryResult<Item[]> {
   const journal = useJournal();
   return useInfiniteQuery({
-    queryKey: ['entryPages', filter],
-    queryFn: ({pageParam}) => listEntries(journal, filter, pageParam),
+    queryKey,
+    queryFn: ({pageParam}) => loadPage(journal, pageParam),
     initialPageParam: null as EntryCursor | null,
     getNextPageParam: (page) => (page.length === ENTRY_PAGE_SIZE ? page.at(-1) : null),
     select: ({pages}) => pages.flat(),
     // Keeping the last rows stops the list from flashing a skeleton when the filter changes.
     placeholderData: (previousData) => previousData,
-    meta: {tables: [entries, media]},
+    meta: {tables: [entries, media, searchDocuments]},
   });
 }

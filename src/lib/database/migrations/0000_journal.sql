@@ -1,3 +1,12 @@
+CREATE TABLE `follow_up_drafts` (
+	`entry_id` text NOT NULL,
+	`draft_key` text NOT NULL,
+	`occurred_at` text NOT NULL,
+	`text` text NOT NULL,
+	PRIMARY KEY(`entry_id`, `draft_key`),
+	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `entry_terms` (
 	`entry_id` text PRIMARY KEY NOT NULL,
 	`terms` text NOT NULL,
@@ -84,6 +93,19 @@ CREATE TABLE `media` (
 );
 --> statement-breakpoint
 CREATE INDEX `media_by_entry` ON `media` (`entry_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `search_documents` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`entry_id` text NOT NULL,
+	`terms` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_documents_entry_id_unique` ON `search_documents` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `search_postings` (
+	`term` text NOT NULL,
+	`document_id` integer NOT NULL,
+	PRIMARY KEY(`term`, `document_id`)
+) WITHOUT ROWID;
+--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

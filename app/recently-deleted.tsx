@@ -1,0 +1,1 @@
+export {DeletedEntriesScreen as default} from '@/features/entries/DeletedEntriesScreen';
