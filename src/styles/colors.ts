@@ -15,7 +15,7 @@ export const lightColors = {
   border: '#e2e8f0',
   text: '#0f172a',
   textSecondary: '#475569',
-  textTertiary: '#5b6b82',
+  textTertiary: '#56657b',
   primary: '#4338ca',
   onPrimary: '#ffffff',
   dream: '#6d28d9',
