@@ -120,4 +120,21 @@ CREATE TABLE `sync_items` (
 	`attempt_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `sync_items_by_key` ON `sync_items` (`ordering_key`);
+CREATE INDEX `sync_items_by_key` ON `sync_items` (`ordering_key`);--> statement-breakpoint
+CREATE TABLE `shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`entry_id` text NOT NULL,
+	`team_id` text NOT NULL,
+	`audience` text NOT NULL,
+	`shared_at` integer NOT NULL,
+	`has_custom_body` integer NOT NULL,
+	`follow_up_ids` text NOT NULL,
+	`snapshot` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `shares_by_entry` ON `shares` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `team_feeds` (
+	`team_id` text PRIMARY KEY NOT NULL,
+	`last_read_at` real NOT NULL,
+	`shared_entries` text NOT NULL
+);
