@@ -4,6 +4,7 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {expoSqlite} from '@/lib/database/expoSqlite';
 import type {PhoneServices} from '@/lib/device/phoneServices';
 import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
+import {browserDocuments} from './fakes/browserDocuments';
 import {browserFileStorage} from './fakes/browserFileStorage';
 
 export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneServices {
@@ -11,6 +12,7 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneSe
     firebase: createFirebaseServices(firebaseOptions, browserLocalPersistence),
     sqlite: expoSqlite,
     files: browserFileStorage,
+    documents: browserDocuments,
     deviceStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -6,6 +6,7 @@ import {Platform} from 'react-native';
 import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
 import {DEV_FIREBASE_OPTIONS} from '../connectEmulators';
 import {createDevServices, type DevServices} from '../devServices';
+import {createFakeDocuments} from '../fakes/createFakeDocuments';
 import {createMemoryStorage} from './memoryStorage';
 import {createJournalServices} from './testJournal';
 
@@ -15,6 +16,7 @@ export function createTestPhone(): DevServices {
     {
       ...createJournalServices(),
       firebase: createFirebaseServices(DEV_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID()),
+      documents: createFakeDocuments(),
       deviceStorage: createMemoryStorage(),
       connectivity: {isOnline: () => true, subscribe: () => () => undefined},
       googleSignIn: null,

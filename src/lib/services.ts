@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {Billing} from './billing/billing';
 import type {SqliteService} from './database/sqliteDriver';
 import type {Connectivity} from './device/connectivity';
+import type {Documents} from './device/documents';
 import type {FileStorage} from './device/fileStorage';
 import type {GoogleSignIn} from './device/googleSignIn';
 import type {KeyValueStorage} from './device/keyValueStorage';
@@ -18,6 +19,7 @@ export interface AppServices {
   firebase: FirebaseServices;
   sqlite: SqliteService;
   files: FileStorage;
+  documents: Documents;
   /** Settings of this installation. Unlike the iOS keychain, it does not outlive an uninstall. */
   deviceStorage: KeyValueStorage;
   connectivity: Connectivity;

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useJournal, useToday} from '@/context/journal';
 import {showToast} from '@/context/toast';
+import {useTemporaryFileCleanup} from '@/features/backup/useTemporaryFileCleanup';
 import {purgeDeletedEntries} from '@/features/entries/entryDeletionRepository';
 import {enqueueUploads} from '@/features/media/mediaRepository';
 import {useRecordingRecovery} from '@/features/recording/useRecordingRecovery';
@@ -25,6 +26,7 @@ function useDailyMaintenance(): void {
 export function BackgroundTasks(): null {
   useSyncEngine();
   useDailyMaintenance();
+  useTemporaryFileCleanup();
   useRecordingRecovery();
   useReminders();
   useTeamsWatcher();

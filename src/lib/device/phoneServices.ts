@@ -6,6 +6,7 @@ import {Platform} from 'react-native';
 import {expoSqlite} from '../database/expoSqlite';
 import {createFirebaseServices} from '../firebase/firebaseServices';
 import type {AppServices} from '../services';
+import {expoDocuments} from './expoDocuments';
 import {expoFileStorage} from './expoFileStorage';
 import {createExpoGoogleSignIn} from './expoGoogleSignIn';
 import {expoSecureStorage} from './expoSecureStorage';
@@ -23,6 +24,7 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): PhoneServ
     firebase: createFirebaseServices(firebaseOptions, getReactNativePersistence(expoSecureStorage)),
     sqlite: expoSqlite,
     files: expoFileStorage,
+    documents: expoDocuments,
     deviceStorage,
     connectivity: createNetInfoConnectivity(),
     clock: {getTime: Date.now},
