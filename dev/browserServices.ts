@@ -6,6 +6,7 @@ import type {PhoneServices} from '@/lib/device/phoneServices';
 import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
 import {browserDocuments} from './fakes/browserDocuments';
 import {browserFileStorage} from './fakes/browserFileStorage';
+import {noOpNotifications} from './fakes/noOpNotifications';
 
 export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneServices {
   return {
@@ -26,6 +27,7 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneSe
         return () => eventNames.forEach((name) => removeEventListener(name, listener));
       },
     },
+    notifications: noOpNotifications,
     clock: {getTime: Date.now},
     createId: randomUUID,
     googleSignIn: null,

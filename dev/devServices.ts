@@ -8,11 +8,13 @@ import {createFakeBilling, type FakeBilling} from './fakes/createFakeBilling';
 import {createFakeConnectivity, type FakeConnectivity} from './fakes/createFakeConnectivity';
 import {createFakeGoogleSignIn, type FakeGoogleSignIn} from './fakes/createFakeGoogleSignIn';
 import {createFakeMediaStore, type FakeMediaStore} from './fakes/createFakeMediaStore';
+import {createFakeNotifications, type FakeNotifications} from './fakes/createFakeNotifications';
 
 /** AppServices with the controls that the dev tools and the tests use. */
 export interface DevServices extends AppServices {
   clock: AdjustableClock;
   connectivity: FakeConnectivity;
+  notifications: FakeNotifications;
   googleSignIn: FakeGoogleSignIn;
   mediaStore: FakeMediaStore;
   billing: FakeBilling;
@@ -27,6 +29,7 @@ export function createDevServices(
   const {firebase, files} = platformServices;
   connectEmulators(firebase, host);
 
+  const clock = createAdjustableClock();
   const connectivity = createFakeConnectivity(platformServices.connectivity, (isOffline) =>
     (isOffline ? disableNetwork : enableNetwork)(firebase.firestore),
   );
@@ -34,7 +37,8 @@ export function createDevServices(
   return {
     ...platformServices,
     connectivity,
-    clock: createAdjustableClock(),
+    clock,
+    notifications: createFakeNotifications(platformServices.notifications, clock),
     googleSignIn: createFakeGoogleSignIn(),
     mediaStore: createFakeMediaStore(files),
     billing: createFakeBilling({

@@ -7,6 +7,7 @@ import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
 import {DEV_FIREBASE_OPTIONS} from '../connectEmulators';
 import {createDevServices, type DevServices} from '../devServices';
 import {createFakeDocuments} from '../fakes/createFakeDocuments';
+import {noOpNotifications} from '../fakes/noOpNotifications';
 import {createMemoryStorage} from './memoryStorage';
 import {createJournalServices} from './testJournal';
 
@@ -19,6 +20,7 @@ export function createTestPhone(): DevServices {
       documents: createFakeDocuments(),
       deviceStorage: createMemoryStorage(),
       connectivity: {isOnline: () => true, subscribe: () => () => undefined},
+      notifications: noOpNotifications,
       googleSignIn: null,
     },
     Platform.OS,

@@ -6,6 +6,7 @@ import type {Documents} from './device/documents';
 import type {FileStorage} from './device/fileStorage';
 import type {GoogleSignIn} from './device/googleSignIn';
 import type {KeyValueStorage} from './device/keyValueStorage';
+import type {Notifications} from './device/notifications';
 import type {FirebaseServices} from './firebase/firebaseServices';
 import type {MediaStore} from './mediaStore';
 
@@ -23,6 +24,7 @@ export interface AppServices {
   /** Settings of this installation. Unlike the iOS keychain, it does not outlive an uninstall. */
   deviceStorage: KeyValueStorage;
   connectivity: Connectivity;
+  notifications: Notifications;
   clock: Clock;
   createId: () => string;
   googleSignIn: GoogleSignIn | null;

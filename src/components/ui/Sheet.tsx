@@ -17,6 +17,10 @@ interface SheetProps {
   title: string;
   isTitleHidden?: boolean;
   onClose: () => void;
+  /** Pinned below the title. */
+  header?: ReactNode;
+  /** A new value remounts the content, which scrolls it back to the top. */
+  contentKey?: string;
   /** Pinned above the keyboard. */
   footer?: ReactNode;
   /** Takes the maximum height, for content whose size changes as the user types. */
@@ -29,6 +33,8 @@ export function Sheet({
   title,
   isTitleHidden,
   onClose,
+  header,
+  contentKey,
   footer,
   isFullHeight,
   children,
@@ -79,7 +85,9 @@ export function Sheet({
               </Row>
             )}
           </View>
+          {header && <Column style={[contentColumn, styles.header]}>{header}</Column>}
           <ScrollView
+            key={contentKey}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentColumn, styles.content]}
           >
@@ -110,5 +118,6 @@ const styles = StyleSheet.create({
   },
   titleRow: {marginRight: -spacing.md},
   content: {gap: spacing.md, paddingVertical: spacing.sm},
+  header: {paddingBottom: spacing.sm},
   footer: {paddingTop: spacing.sm},
 });

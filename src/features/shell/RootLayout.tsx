@@ -7,6 +7,7 @@ import {useSession, useSessionState} from '@/context/session';
 import {useTheme} from '@/context/theme';
 import {SignInScreen} from '@/features/auth/SignInScreen';
 import {AppLockGate} from '@/features/lock/AppLockGate';
+import {useCancelRemindersOnSignOut} from '@/features/resurfacing/useCancelRemindersOnSignOut';
 import {fontAssets} from '@/styles/fonts';
 import {JournalNavigator} from './JournalNavigator';
 import {JournalProviders} from './JournalProviders';
@@ -18,6 +19,7 @@ void preventAutoHideAsync();
 function SessionContent(): ReactElement | null {
   const session = useSession();
   const state = useSessionState();
+  useCancelRemindersOnSignOut();
 
   if (state.status === 'loading') return null;
   if (state.status === 'signedOut') return <SignInScreen />;

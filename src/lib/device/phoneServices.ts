@@ -9,6 +9,7 @@ import type {AppServices} from '../services';
 import {expoDocuments} from './expoDocuments';
 import {expoFileStorage} from './expoFileStorage';
 import {createExpoGoogleSignIn} from './expoGoogleSignIn';
+import {createExpoNotifications} from './expoNotifications';
 import {expoSecureStorage} from './expoSecureStorage';
 import {createNetInfoConnectivity} from './netInfoConnectivity';
 
@@ -27,6 +28,7 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): PhoneServ
     documents: expoDocuments,
     deviceStorage,
     connectivity: createNetInfoConnectivity(),
+    notifications: createExpoNotifications(),
     clock: {getTime: Date.now},
     createId: randomUUID,
     googleSignIn: googleClientId ? createExpoGoogleSignIn(googleClientId) : null,
