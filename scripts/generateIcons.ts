@@ -5,7 +5,7 @@ import {requireProgram, runScript} from './processes';
 
 // `logoPercent` keeps the adaptive icon inside Android's circular safe zone.
 const ICONS = [
-  {name: 'icon', size: 1024, logoPercent: 76, fill: lightColors.accent, hasBackground: true},
+  {name: 'icon', size: 1024, logoPercent: 68, fill: lightColors.accent, hasBackground: true},
   {name: 'adaptive-icon', size: 1024, logoPercent: 52, fill: lightColors.accent},
   {name: 'splash', size: 512, logoPercent: 80, fill: lightColors.accent},
   {name: 'notification-icon', size: 96, logoPercent: 100, fill: 'white'},
@@ -19,7 +19,7 @@ runScript(async () => {
     const background = hasBackground ? `linear-gradient(160deg, ${headerGradient.join()})` : 'none';
     await page.setContent(
       `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
-        <svg viewBox="0 0 100 100" width="${logoPercent}%"><path d="${LOGO_PATH}" fill="${fill}" fill-rule="evenodd"/></svg>
+        <svg viewBox="0 0 100 100" width="${logoPercent}%"><path d="${LOGO_PATH}" fill="${fill}"/></svg>
       </body>`,
     );
     await page.screenshot({path: `assets/${name}.png`, omitBackground: !hasBackground});

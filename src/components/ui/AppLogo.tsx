@@ -7,7 +7,7 @@ export function AppLogo({size}: {size: number}): ReactElement {
   const {colors} = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      <Path d={LOGO_PATH} fill={colors.accent} fillRule="evenodd" />
+      <Path d={LOGO_PATH} fill={colors.accent} />
     </Svg>
   );
 }

@@ -31,8 +31,8 @@ export function HeaderGradient({children, style}: HeaderGradientProps): ReactEle
   return (
     <LinearGradient
       colors={headerGradient}
-      start={{x: 0.2, y: 0}}
-      end={{x: 0.8, y: 1}}
+      start={{x: 0.44, y: 0}}
+      end={{x: 0.56, y: 1}}
       style={[styles.gradient, style]}
     >
       <View style={styles.stars} aria-hidden>

@@ -1,16 +1,20 @@
 import {router} from 'expo-router';
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {EmptyState} from '@/components/ui/EmptyState';
 import {Column, Row} from '@/components/ui/Layout';
 import {useRecordNewEntry} from '@/features/recording/useRecordNewEntry';
-import {spacing} from '@/styles/tokens';
+
+// About what the hero card and the tab bar leave, so that the content is centered between them.
+const HEIGHT_FRACTION = 0.7;
 
 export function EmptyJournal(): ReactElement {
   const recordNewEntry = useRecordNewEntry();
+  const {height} = useWindowDimensions();
   return (
-    <Column style={{paddingTop: spacing.xxl}}>
+    <Column style={{minHeight: height * HEIGHT_FRACTION}}>
       <EmptyState icon="moon" title={'Your journal is empty.\nRecord your first entry.'}>
         <Column gap="xs">
           <AppText variant="quotation" color="textSecondary" isCentered>
