@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useFormState} from 'react-hook-form';
 import {Notice} from '@/components/ui/Notice';
 import {useJournalQuery} from '@/context/journal';
+import {RecoveryNotice} from '@/features/recording/RecoveryNotice';
 import {drafts, entries, media} from '@/lib/database/schema/journal';
 import {type DraftSummary, listDrafts} from './draftRepository';
 import {useEditor} from './editorContext';
@@ -48,6 +49,7 @@ function DraftNotice({
 export function DraftNotices(): ReactElement {
   return (
     <>
+      <RecoveryNotice />
       {useDrafts().map((draft) => (
         <DraftNotice key={draft.entryId} draft={draft} navigate={router.navigate} />
       ))}

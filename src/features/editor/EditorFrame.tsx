@@ -30,11 +30,14 @@ export function EditorFrame({entryId, savedFields, children}: EditorFrameProps):
   const {colors} = useTheme();
   const {handleSubmit} = useFormContext<EntryFields>();
   const autosave = useDraftAutosave(entryId, savedFields);
-  const {saveDraftNow} = autosave;
-  const editor = useMemo(() => ({entryId, saveDraftNow}), [entryId, saveDraftNow]);
+  const {saveDraftNow, isFinished} = autosave;
+  const editor = useMemo(
+    () => ({entryId, saveDraftNow, isFinished}),
+    [entryId, saveDraftNow, isFinished],
+  );
 
   async function saveAndLeave(fields: EntryFields): Promise<void> {
-    if (autosave.isFinished()) return;
+    if (isFinished()) return;
     await autosave.finishDraft(() => saveEntry(journal, entryId, fields));
     playSuccessHaptic();
     if (savedFields) navigateBack();

@@ -1,11 +1,14 @@
 import {type EntryFields, entryFieldsSchema} from '@hitherto/domain/entries/entryFields';
 import {MAX_BODY_LENGTH, MAX_TITLE_LENGTH} from '@hitherto/domain/entries/limits';
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {FormProvider, type Resolver, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {Row} from '@/components/ui/Layout';
+import {EditorClips} from '@/features/recording/EditorClips';
+import {RecorderNotice, type RecorderProblem} from '@/features/recording/recorder/RecorderNotice';
+import {RecordTool} from '@/features/recording/recorder/RecordTool';
 import {EditorScriptureBadges} from '@/features/scripture/EditorScriptureBadges';
 import {EditorScriptureTool} from '@/features/scripture/EditorScriptureTool';
 import {contentColumn, spacing} from '@/styles/tokens';
@@ -37,6 +40,7 @@ export function EntryEditor({
   notice,
 }: EntryEditorProps): ReactElement {
   const form = useForm<EntryFields>({resolver, defaultValues: initialFields});
+  const [recorderProblem, setRecorderProblem] = useState<RecorderProblem | null>(null);
 
   return (
     <FormProvider {...form}>
@@ -47,6 +51,9 @@ export function EntryEditor({
           keyboardDismissMode="interactive"
           contentContainerStyle={[contentColumn, styles.content]}
         >
+          {recorderProblem && (
+            <RecorderNotice problem={recorderProblem} onDismiss={() => setRecorderProblem(null)} />
+          )}
           {notice}
           <KindPicker />
           <EditorTextField
@@ -64,6 +71,7 @@ export function EntryEditor({
             variant="entryBody"
             maxLength={MAX_BODY_LENGTH}
           />
+          <EditorClips />
           <EditorImages />
           <Row isWrapping style={styles.badges}>
             <EditorScriptureBadges />
@@ -72,6 +80,7 @@ export function EntryEditor({
           </Row>
         </KeyboardAwareScrollView>
         <EditorToolbar>
+          <RecordTool onProblem={setRecorderProblem} />
           <PhotoTool />
           <EditorScriptureTool />
           <TagTool />

@@ -5,6 +5,8 @@ export interface Editor {
   entryId: string;
   /** Resolves to whether it was stored. Call it before opening a picker or the recorder. */
   saveDraftNow: () => Promise<boolean>;
+  /** True once Save or Discard has started. Later changes to the form are not stored. */
+  isFinished: () => boolean;
 }
 
 /** The fields are in react-hook-form's context: `useFormContext<EntryFields>()`. */

@@ -26,6 +26,7 @@ export function useDraftAutosave(entryId: string, savedFields: EntryFields | nul
   const {getValues, subscribe} = useFormContext<EntryFields>();
   const [status, setStatus] = useState<DraftAutosave['status']>('unsaved');
   const isFinishedRef = useRef(false);
+  const isFinished = useCallback(() => isFinishedRef.current, []);
 
   const saveDraftNow = useCallback(async () => {
     if (isFinishedRef.current) return false;
@@ -67,5 +68,5 @@ export function useDraftAutosave(entryId: string, savedFields: EntryFields | nul
     }
   }
 
-  return {status, saveDraftNow, finishDraft, isFinished: () => isFinishedRef.current};
+  return {status, saveDraftNow, finishDraft, isFinished};
 }

@@ -32,20 +32,33 @@ export function getMediaOrderingKey(mediaId: string): string {
 
 const mediaOrderingKey = sql`${ORDERING_KEY_PREFIX} || ${media.id}`;
 
+export function getMediaPath(journal: Journal, mediaId: string, fileExtension: string): string {
+  return `${getMediaDirectory(journal.uid)}/${mediaId}.${fileExtension}`;
+}
+
+/** Adds the file that is already at `localPath` to the entry's draft. */
+export async function insertDraftMedia(
+  db: Queries,
+  journal: Journal,
+  fields: Omit<typeof media.$inferInsert, 'isDraft' | 'createdAt'>,
+): Promise<Media> {
+  if (fields.type === 'audio') await enqueueClipCount(db);
+  return db
+    .insert(media)
+    .values({...fields, isDraft: true, createdAt: journal.clock.getTime()})
+    .returning()
+    .get();
+}
+
 /** Moves the file into the journal's directory and adds it to the entry's draft. Returns its id. */
 export async function addDraftMedia(
   journal: Journal,
   {sourceUri, fileExtension, ...fields}: NewMedia,
 ): Promise<string> {
   const id = journal.createId();
-  const localPath = `${getMediaDirectory(journal.uid)}/${id}.${fileExtension}`;
+  const localPath = getMediaPath(journal, id, fileExtension);
   await journal.files.moveFile(sourceUri, localPath);
-  await journal.database.write(async (db) => {
-    await db
-      .insert(media)
-      .values({...fields, id, localPath, isDraft: true, createdAt: journal.clock.getTime()});
-    if (fields.type === 'audio') await enqueueClipCount(db);
-  });
+  await journal.database.write((db) => insertDraftMedia(db, journal, {...fields, id, localPath}));
   return id;
 }
 

@@ -18,7 +18,8 @@ const uploadHandler: SyncHandler<{mediaId: string}> = {
     const item = await getMedia(journal, mediaId);
     if (!item) return;
     const uri = await journal.files.getUri(item.localPath);
-    if (!uri) throw new Error(`localPath ${item.localPath} does not exist`);
+    // A row restored without its file has nothing to upload.
+    if (!uri) return;
     await recordUpload(
       journal,
       mediaId,

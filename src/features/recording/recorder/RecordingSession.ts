@@ -1,0 +1,154 @@
+import type {AudioRecorder, RecordingStatus} from 'expo-audio';
+import pTimeout from 'p-timeout';
+import {createStore} from 'zustand';
+import type {Clock} from '@/lib/services';
+import {convertToLevel, createWaveform} from '../waveformLevels';
+
+const POLL_INTERVAL_MS = 100;
+const FINISH_EVENT_TIMEOUT_MS = 1_000;
+/** A native timer and the polled duration disagree by less than this. */
+const CAP_TOLERANCE_SEC = 1;
+const LIVE_LEVEL_COUNT = 120;
+/** Android reports no call. It feeds the recorder zeros, which a live microphone does not. */
+const DIGITAL_SILENCE_DB = -160;
+const MAX_DIGITAL_SILENCE_SEC = 10;
+
+export type StopReason = 'user' | 'discard' | 'cap' | 'interruption' | 'background';
+
+export interface SessionState {
+  phase: 'starting' | 'recording' | 'paused' | 'stopping';
+  durationSec: number;
+  /** The most recent levels, oldest first. */
+  liveLevels: number[];
+}
+
+export interface SessionResult {
+  stopReason: StopReason;
+  /** Null when the recorder did not confirm that it completed the file. */
+  uri: string | null;
+  durationSec: number;
+  waveform: number[];
+}
+
+interface SessionOptions {
+  maxDurationSec: number;
+  clock: Clock;
+  isAndroid: boolean;
+}
+
+/** Runs one recording on a prepared recorder, and notices every way in which it can end. */
+export class RecordingSession {
+  readonly store = createStore<SessionState>(() => ({
+    phase: 'starting',
+    durationSec: 0,
+    liveLevels: [],
+  }));
+  private readonly levels: number[] = [];
+  private lastPollTime = 0;
+  private lastSignalSec = 0;
+  private finishStatus: RecordingStatus | null = null;
+  private resolveStop?: (reason: StopReason) => void;
+
+  constructor(
+    private readonly recorder: AudioRecorder,
+    private readonly options: SessionOptions,
+  ) {}
+
+  /** Resolves once the recording has ended and its file is closed. */
+  async record(): Promise<SessionResult> {
+    if (this.store.getState().phase === 'stopping') return this.createResult('discard');
+    const stopRequest = new Promise<StopReason>((resolve) => (this.resolveStop = resolve));
+    // The listener is released with the recorder.
+    const finishEvent = new Promise<void>((resolve) => {
+      this.recorder.addListener('recordingStatusUpdate', (status) => {
+        if (!status.isFinished) return;
+        this.finishStatus = status;
+        this.stop('interruption');
+        resolve();
+      });
+    });
+
+    this.resume();
+    const timer = setInterval(() => this.pollRecorder(), POLL_INTERVAL_MS);
+    const stopReason = await stopRequest;
+    clearInterval(timer);
+
+    if (!this.finishStatus?.url) await this.closeFile();
+    // Only the event tells whether stopping worked, and iOS may send none after an interruption.
+    await pTimeout(finishEvent, {milliseconds: FINISH_EVENT_TIMEOUT_MS, message: false});
+    return this.createResult(stopReason);
+  }
+
+  pause(): void {
+    this.pollRecorder();
+    if (this.store.getState().phase !== 'recording' || !this.recorder.isRecording) return;
+    this.recorder.pause();
+    this.store.setState({phase: 'paused'});
+  }
+
+  resume(): void {
+    const {phase, durationSec} = this.store.getState();
+    if (phase === 'recording' || phase === 'stopping') return;
+    const {maxDurationSec, clock, isAndroid} = this.options;
+    // Android suspends JavaScript timers in the background, so there the cap needs a native one.
+    this.recorder.record(isAndroid ? {forDuration: maxDurationSec - durationSec} : undefined);
+    this.lastPollTime = clock.getTime();
+    this.store.setState({phase: 'recording'});
+  }
+
+  /** The first call decides the reason. */
+  stop(reason: StopReason): void {
+    const {phase, durationSec} = this.store.getState();
+    if (phase === 'stopping') return;
+    const {maxDurationSec, clock} = this.options;
+    // A recorder that has stopped by itself reports a duration of 0.
+    const unpolledSec = phase === 'recording' ? (clock.getTime() - this.lastPollTime) / 1000 : 0;
+    const totalSec = Math.min(maxDurationSec, durationSec + Math.max(0, unpolledSec));
+    const isAtCap = reason === 'interruption' && totalSec > maxDurationSec - CAP_TOLERANCE_SEC;
+    this.store.setState({phase: 'stopping', durationSec: totalSec});
+    this.resolveStop?.(isAtCap ? 'cap' : reason);
+  }
+
+  private pollRecorder(): void {
+    const {phase} = this.store.getState();
+    // After a call, iOS resumes even a recorder that the user had paused.
+    if (phase === 'paused' && this.recorder.isRecording) this.recorder.pause();
+    if (phase !== 'recording') return;
+
+    const {canRecord, durationMillis, metering} = this.recorder.getStatus();
+    // The recorder has stopped by itself, and its finish event follows.
+    if (!canRecord) return;
+    this.lastPollTime = this.options.clock.getTime();
+    // iOS pauses the recorder for a call and sends no event.
+    if (!this.recorder.isRecording) return this.stop('interruption');
+    this.addSample(durationMillis / 1000, metering);
+  }
+
+  private addSample(durationSec: number, meteringDb: number | undefined): void {
+    const {maxDurationSec, isAndroid} = this.options;
+    this.levels.push(convertToLevel(meteringDb));
+    this.store.setState({durationSec, liveLevels: this.levels.slice(-LIVE_LEVEL_COUNT)});
+    if (meteringDb !== DIGITAL_SILENCE_DB) this.lastSignalSec = durationSec;
+
+    if (durationSec >= maxDurationSec) this.stop('cap');
+    else if (isAndroid && durationSec - this.lastSignalSec >= MAX_DIGITAL_SILENCE_SEC)
+      this.stop('interruption');
+  }
+
+  private async closeFile(): Promise<void> {
+    try {
+      await this.recorder.stop();
+    } catch {
+      // The recorder has failed or was released. With no finish event, the result's `uri` is null.
+    }
+  }
+
+  private createResult(stopReason: StopReason): SessionResult {
+    return {
+      stopReason,
+      uri: this.finishStatus?.url ?? null,
+      durationSec: this.store.getState().durationSec,
+      waveform: createWaveform(this.levels),
+    };
+  }
+}

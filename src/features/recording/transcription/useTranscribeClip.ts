@@ -1,0 +1,26 @@
+import {useJournal} from '@/context/journal';
+import {useServices} from '@/context/services';
+import {showToast} from '@/context/toast';
+import {usePremiumGate} from '@/features/subscription/usePremiumGate';
+import type {Media} from '@/lib/database/schema/journal';
+import {createTranscriptionClient} from './transcriptionClient';
+import {transcribeClip} from './transcriptionJobs';
+
+/** Returns a function that starts a transcription, or opens the Paywall. */
+export function useTranscribeClip(): (clip: Media) => void {
+  const journal = useJournal();
+  const {firebase, connectivity} = useServices();
+  const runWithPremium = usePremiumGate();
+
+  async function transcribeAndNotify(clip: Media): Promise<void> {
+    const requestTranscript = createTranscriptionClient(firebase, journal.uid);
+    const result = await transcribeClip(
+      {journal, isOnline: connectivity.isOnline, requestTranscript},
+      clip,
+    );
+    // The user may have moved to another screen by now.
+    if (result?.status === 'added') showToast({message: 'Your transcript is ready'});
+  }
+
+  return (clip) => runWithPremium('transcription', () => void transcribeAndNotify(clip));
+}
