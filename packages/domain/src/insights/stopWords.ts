@@ -40,7 +40,7 @@ const NARRATION = `
   usual familiar unfamiliar unknown particular clear aware ready pretty hard easy wrong okay
   interesting various main only very well better best later early late far others male female fellow
   room floor seat wear surprise recollection attempt proceed observe locate suggest consider
-  laying laid inch notion direction`;
+  step laying laid inch notion direction`;
 
 /** Where things happen in most stories. These rank lower, but can still be themes. */
 const SCENERY = new Set(

@@ -29,7 +29,7 @@ export interface PatternFilter {
   hiddenTermKeys: Set<string>;
 }
 
-const MAX_VISIBLE_WORD_COUNT = 18;
+const MAX_VISIBLE_WORD_COUNT = 15;
 const MAX_VISIBLE_SCRIPTURE_COUNT = 5;
 const MAX_THEME_LABEL_COUNT = 3;
 
