@@ -7,6 +7,7 @@ import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
 import {browserDocuments} from './fakes/browserDocuments';
 import {browserFileStorage} from './fakes/browserFileStorage';
 import {noOpNotifications} from './fakes/noOpNotifications';
+import {createFakeDeviceLock} from './fakes/createFakeDeviceLock';
 
 export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneServices {
   return {
@@ -19,6 +20,7 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): PhoneSe
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async (key) => localStorage.removeItem(key),
     },
+    deviceLock: createFakeDeviceLock((message) => (confirm(message) ? 'success' : 'failure')),
     connectivity: {
       isOnline: () => navigator.onLine,
       subscribe(listener) {

@@ -8,6 +8,7 @@ import {DEV_FIREBASE_OPTIONS} from '../connectEmulators';
 import {createDevServices, type DevServices} from '../devServices';
 import {createFakeDocuments} from '../fakes/createFakeDocuments';
 import {noOpNotifications} from '../fakes/noOpNotifications';
+import {createFakeDeviceLock} from '../fakes/createFakeDeviceLock';
 import {createMemoryStorage} from './memoryStorage';
 import {createJournalServices} from './testJournal';
 
@@ -19,6 +20,7 @@ export function createTestPhone(): DevServices {
       firebase: createFirebaseServices(DEV_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID()),
       documents: createFakeDocuments(),
       deviceStorage: createMemoryStorage(),
+      deviceLock: createFakeDeviceLock(),
       connectivity: {isOnline: () => true, subscribe: () => () => undefined},
       notifications: noOpNotifications,
       googleSignIn: null,

@@ -1,4 +1,5 @@
 // The functions that take no injected service, exported unchanged by both entry points.
+export * from './account';
 export * from './insights';
 export * from './recording';
 export * from './scripture';

@@ -3,6 +3,7 @@ import type {Billing} from './billing/billing';
 import type {SqliteService} from './database/sqliteDriver';
 import type {Connectivity} from './device/connectivity';
 import type {Documents} from './device/documents';
+import type {DeviceLock} from './device/deviceLock';
 import type {FileStorage} from './device/fileStorage';
 import type {GoogleSignIn} from './device/googleSignIn';
 import type {KeyValueStorage} from './device/keyValueStorage';
@@ -23,6 +24,7 @@ export interface AppServices {
   documents: Documents;
   /** Settings of this installation. Unlike the iOS keychain, it does not outlive an uninstall. */
   deviceStorage: KeyValueStorage;
+  deviceLock: DeviceLock;
   connectivity: Connectivity;
   notifications: Notifications;
   clock: Clock;

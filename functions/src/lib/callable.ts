@@ -1,3 +1,4 @@
+import type {DecodedIdToken} from 'firebase-admin/auth';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -20,7 +21,7 @@ export function createRefusal(
 /** Defines a callable that authenticates the caller and validates the request before `handler`. */
 export function defineCallable<Schema extends z.ZodType, Response>(
   requestSchema: Schema,
-  handler: (request: z.output<Schema>, uid: string) => Promise<Response>,
+  handler: (request: z.output<Schema>, uid: string, idToken: DecodedIdToken) => Promise<Response>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Response>> {
   return onCall({region: 'us-central1', ...options}, async ({auth, data}) => {
@@ -37,6 +38,6 @@ export function defineCallable<Schema extends z.ZodType, Response>(
       const fieldPaths = request.error.issues.map((issue) => issue.path.join('.')).join(', ');
       throw createRefusal('invalid-argument', 'invalid_request', `invalid fields: ${fieldPaths}`);
     }
-    return handler(request.data, auth.uid);
+    return handler(request.data, auth.uid, auth.token);
   });
 }

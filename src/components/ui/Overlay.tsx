@@ -1,10 +1,11 @@
 import {useIsFocused} from 'expo-router';
-import {type ReactElement, type ReactNode, useEffect} from 'react';
-import {Keyboard, Modal, Platform, Pressable, StyleSheet} from 'react-native';
+import {type ReactElement, type ReactNode, use, useEffect} from 'react';
+import {BackHandler, Keyboard, Modal, Platform, Pressable, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {FullWindowOverlay} from 'react-native-screens';
 import {useTheme} from '@/context/theme';
 import {ToastHost} from './ToastHost';
+import {CoverableWindow, WindowCoverContext} from './WindowCover';
 
 interface OverlayProps {
   label: string;
@@ -17,20 +18,27 @@ interface OverlayProps {
 export function Overlay({label, onClose, children}: OverlayProps): ReactElement | null {
   const {colors} = useTheme();
   const isFocused = useIsFocused();
+  const isCovered = use(WindowCoverContext) !== null;
   useEffect(() => Keyboard.dismiss(), []);
   if (!isFocused) return null;
 
   const content = (
-    <KeyboardAvoidingView behavior="padding" style={styles.content} onAccessibilityEscape={onClose}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
-      />
-      {children}
-      <ToastHost />
-    </KeyboardAvoidingView>
+    <CoverableWindow>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.content}
+        onAccessibilityEscape={onClose}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
+        />
+        {children}
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </CoverableWindow>
   );
 
   // iOS cannot present one Modal while another is shown or closing; window overlays stack freely.
@@ -41,7 +49,7 @@ export function Overlay({label, onClose, children}: OverlayProps): ReactElement 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={isCovered ? BackHandler.exitApp : onClose}
     >
       {content}
     </Modal>

@@ -7,6 +7,7 @@ import {expoSqlite} from '../database/expoSqlite';
 import {createFirebaseServices} from '../firebase/firebaseServices';
 import type {AppServices} from '../services';
 import {expoDocuments} from './expoDocuments';
+import {expoDeviceLock} from './expoDeviceLock';
 import {expoFileStorage} from './expoFileStorage';
 import {createExpoGoogleSignIn} from './expoGoogleSignIn';
 import {createExpoNotifications} from './expoNotifications';
@@ -27,6 +28,7 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): PhoneServ
     files: expoFileStorage,
     documents: expoDocuments,
     deviceStorage,
+    deviceLock: expoDeviceLock,
     connectivity: createNetInfoConnectivity(),
     notifications: createExpoNotifications(),
     clock: {getTime: Date.now},
