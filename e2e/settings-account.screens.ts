@@ -1,0 +1,46 @@
+import {
+  chooseOption,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  signInAsNewAccount,
+} from './support/actions';
+import {captureScreen} from './support/captureScreen';
+import {expect, test} from './support/fixtures';
+
+const SUBPAGES = {
+  'Privacy policy': 'settings-privacy',
+  'Terms of use': 'settings-terms',
+  'About Hitherto': 'settings-about',
+};
+
+test('settings, account deletion and the lock', async ({page}) => {
+  await signInAsNewAccount(page, {displayName: 'Mary-Elizabeth Featherstonehaugh-Okonkwo'});
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings');
+  for (const [label, name] of Object.entries(SUBPAGES)) {
+    await pressButton(page, label);
+    await captureScreen(page, name);
+    await pressButton(page, 'Back');
+  }
+  await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-end');
+
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'delete-account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete forever');
+  await captureScreen(page, 'delete-account-confirm');
+  await pressButton(page, 'Close sheet');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'App lock');
+  await captureScreen(page, 'lock-options');
+  page.once('dialog', (dialog) => dialog.accept());
+  await chooseOption(page, 'As soon as I leave');
+  await expect(getText(page, 'App lock is on')).toBeVisible();
+  await page.reload();
+  await expect(getText(page, 'Your journal is locked')).toBeVisible();
+  await captureScreen(page, 'lock');
+});
