@@ -1,2 +1,7 @@
 import type {Queries} from '@/lib/database/database';
-export async function unshareEntryEverywhere(_db: Queries, _entryId: string): Promise<void> {}
+import {enqueueUnshare, selectOwnShares} from './storage/shareRepository';
+
+/** Call inside the transaction that deletes the entry. */
+export async function unshareEntryEverywhere(db: Queries, entryId: string): Promise<void> {
+  for (const {id} of await selectOwnShares(db, entryId)) await enqueueUnshare(db, id);
+}

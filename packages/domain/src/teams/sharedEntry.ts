@@ -43,3 +43,8 @@ export const sharedEntrySchema = z.object({
   followUpCount: z.int().default(0),
 });
 export type SharedEntry = z.infer<typeof sharedEntrySchema> & {id: string};
+
+/** The rules require the teamId prefix. */
+export function createShareId(teamId: string, randomId: string): string {
+  return `${teamId}_${randomId}`;
+}

@@ -1,23 +1,23 @@
-/** `teams/{teamId}`, without `createdAt`. Every member reads it, so it holds nothing private. */
-export interface TeamFields {
-  name: string;
-  /** A subset of `memberIds`, never empty. */
-  leaderIds: string[];
-  /** In order of joining. */
-  memberIds: string[];
-  /** Display names by uid. Shares, comments and prayers store only the uid. */
-  memberNames: Record<string, string>;
-}
+import {z} from 'zod';
 
-export interface Team extends TeamFields {
-  id: string;
-}
+/** `teams/{teamId}`, without `createdAt`. Every member reads it, so it holds nothing private. */
+export const teamSchema = z.object({
+  name: z.string(),
+  /** A subset of `memberIds`, never empty. */
+  leaderIds: z.array(z.string()),
+  /** In order of joining. */
+  memberIds: z.array(z.string()),
+  /** Display names by uid. Shares, comments and prayers store only the uid. */
+  memberNames: z.record(z.string(), z.string()),
+});
+export type TeamFields = z.infer<typeof teamSchema>;
+export type Team = TeamFields & {id: string};
 
 /** `teams/{teamId}/removedMembers/{userId}`. While it exists, `userId` cannot rejoin. */
-export interface RemovedMember {
-  userId: string;
-  displayName: string;
-}
+export const removedMemberSchema = z.object({userId: z.string(), displayName: z.string()});
+
+/** `users/{uid}/blockedUsers/{userId}`. */
+export const blockedUserSchema = z.object({userId: z.string()});
 
 export function isTeamMember(team: TeamFields, uid: string): boolean {
   return team.memberIds.includes(uid);
@@ -29,4 +29,9 @@ export function isTeamLeader(team: TeamFields, uid: string): boolean {
 
 export function isLastLeader(team: TeamFields, uid: string): boolean {
   return isTeamLeader(team, uid) && team.leaderIds.length === 1;
+}
+
+/** Comments and prayers outlast their author's membership. */
+export function getMemberName(team: TeamFields, uid: string): string {
+  return team.memberNames[uid] ?? 'Former member';
 }

@@ -53,11 +53,6 @@ export interface BlockChange {
   isBlocked: boolean;
 }
 
-/** The rules require the teamId prefix. */
-export function createShareId(teamId: string, randomId: string): string {
-  return `${teamId}_${randomId}`;
-}
-
 export function createSharePayload(share: NewShare): object {
   return {
     teamId: share.teamId,

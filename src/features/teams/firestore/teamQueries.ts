@@ -13,12 +13,15 @@ import {
   where,
 } from 'firebase/firestore';
 
-export interface FeedScope {
+export interface FeedFilter {
+  kind?: EntryKind;
+  status?: EntryStatus;
+}
+
+interface FeedScope extends FeedFilter {
   teamId: string;
   uid: string;
   isLeader: boolean;
-  kind?: EntryKind;
-  status?: EntryStatus;
 }
 
 /** Rules do not filter, so the query names exactly the shares that `uid` can read. */
@@ -72,4 +75,12 @@ export function getInviteRef(firestore: Firestore, teamId: string): DocumentRefe
 
 export function getShareRef(firestore: Firestore, shareId: string): DocumentReference {
   return doc(firestore, 'sharedEntries', shareId);
+}
+
+export function getCommentRef(
+  firestore: Firestore,
+  shareId: string,
+  commentId: string,
+): DocumentReference {
+  return doc(firestore, 'sharedEntries', shareId, 'comments', commentId);
 }

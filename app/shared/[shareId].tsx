@@ -1,0 +1,1 @@
+export {SharedEntryScreen as default} from '@/features/teams/sharedEntry/SharedEntryScreen';

@@ -1,0 +1,1 @@
+export {OwnSharesScreen as default} from '@/features/teams/sharing/OwnSharesScreen';

@@ -1,0 +1,36 @@
+import {toCalendarDate} from '@hitherto/domain/dates/calendarDate';
+import type {SharedFollowUp} from '@hitherto/domain/teams/shareChildren';
+import type {ReactElement, ReactNode} from 'react';
+import {AppText} from '@/components/ui/AppText';
+import {Card} from '@/components/ui/Card';
+import {ListRow} from '@/components/ui/ListRow';
+import {formatLongDate} from '@/lib/formatting';
+import {spacing} from '@/styles/tokens';
+
+export const FOLLOW_UP_APPEARANCE = {
+  note: {title: 'Follow-up', icon: 'create', color: 'primary'},
+  fulfillment: {title: 'Fulfilled', icon: 'checkmark-circle', color: 'fulfilled'},
+} as const;
+
+interface SharedFollowUpCardProps {
+  followUp: Pick<SharedFollowUp, 'kind' | 'text' | 'createdAt'>;
+  trailing?: ReactNode;
+}
+
+export function SharedFollowUpCard({followUp, trailing}: SharedFollowUpCardProps): ReactElement {
+  const {kind, text, createdAt} = followUp;
+  return (
+    <Card style={{paddingVertical: spacing.xs, gap: 0}}>
+      <ListRow
+        {...FOLLOW_UP_APPEARANCE[kind]}
+        subtitle={formatLongDate(toCalendarDate(createdAt))}
+        trailing={trailing}
+      />
+      {text !== '' && (
+        <AppText selectable style={{paddingBottom: spacing.md}}>
+          {text}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import {MAX_COMMENT_LENGTH} from '@hitherto/domain/teams/limits';
+import {commentTextSchema} from '@hitherto/domain/teams/shareChildren';
+import type {ShareAudience} from '@hitherto/domain/teams/sharedEntry';
+import {type ReactElement, useState} from 'react';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
+import {Sheet} from '@/components/ui/Sheet';
+import {TextField} from '@/components/ui/TextField';
+import {useJournal, useStoredValue} from '@/context/journal';
+import {useAction} from '@/context/useAction';
+import {addComment, getCommentDraftValue, saveCommentDraft} from '../storage/responseRepository';
+
+/** Closing the sheet keeps the text as this post's draft. */
+export function CommentButton({
+  shareId,
+  audience,
+}: {
+  shareId: string;
+  audience: ShareAudience;
+}): ReactElement {
+  const journal = useJournal();
+  const {data: draft} = useStoredValue(getCommentDraftValue(shareId));
+  const [text, setText] = useState<string | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const validationMessage = commentTextSchema.safeParse(text).error?.issues[0]?.message;
+
+  const close = useAction(async (draftText: string) => {
+    setText(null);
+    await saveCommentDraft(journal, shareId, draftText);
+  });
+  const post = useAction(async (commentText: string) => {
+    setIsSubmitted(true);
+    if (validationMessage) return;
+    await addComment(journal, shareId, commentText);
+    setText(null);
+  });
+
+  function openSheet(): void {
+    setIsSubmitted(false);
+    setText(draft ?? '');
+  }
+
+  return (
+    <>
+      <Button
+        label="Comment"
+        icon="chatbubble-outline"
+        variant="outline"
+        isFlexible
+        onPress={openSheet}
+      />
+      {text !== null && (
+        <Sheet
+          title="Add a comment"
+          onClose={() => close.run(text)}
+          footer={
+            <Button
+              label="Post comment"
+              isLoading={post.isRunning}
+              onPress={() => post.run(text)}
+            />
+          }
+        >
+          <TextField
+            label="Your comment"
+            isLabelHidden
+            placeholder="A word of encouragement, or a prayer"
+            value={text}
+            onChangeText={setText}
+            errorMessage={isSubmitted ? validationMessage : undefined}
+            maxLength={MAX_COMMENT_LENGTH}
+            multiline
+            autoFocus
+          />
+          <AppText variant="detail" color="textSecondary">
+            {audience === 'team'
+              ? 'The whole team can read it.'
+              : 'Only the author and the leaders can read it.'}
+          </AppText>
+        </Sheet>
+      )}
+    </>
+  );
+}

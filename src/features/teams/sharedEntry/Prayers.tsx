@@ -1,0 +1,79 @@
+import {prayerSchema} from '@hitherto/domain/teams/shareChildren';
+import {getMemberName, type Team} from '@hitherto/domain/teams/team';
+import type {ReactElement} from 'react';
+import {Button} from '@/components/ui/Button';
+import {ListRow} from '@/components/ui/ListRow';
+import {ListGroup} from '@/components/ui/Section';
+import {useJournal} from '@/context/journal';
+import {showToast} from '@/context/toast';
+import {useAction} from '@/context/useAction';
+import {playSuccessHaptic} from '@/lib/device/haptics';
+import {useBlockedUserIds} from '../hooks/localQueries';
+import {useShareChildren} from '../hooks/serverQueries';
+import {applyQueuedPrayers, setHasPrayed} from '../storage/responseRepository';
+import type {TeamSyncItem} from '../storage/teamOperations';
+
+export function usePrayerAuthorIds(shareId: string, queuedItems: TeamSyncItem[]): string[] {
+  const {data: prayers = []} = useShareChildren(shareId, 'prayers', prayerSchema);
+  return applyQueuedPrayers(
+    prayers.map(({authorId}) => authorId),
+    queuedItems,
+  );
+}
+
+interface PrayerSummaryProps {
+  team: Team;
+  authorIds: string[];
+  queuedItems: TeamSyncItem[];
+}
+
+export function PrayerSummary({
+  team,
+  authorIds,
+  queuedItems,
+}: PrayerSummaryProps): ReactElement | null {
+  const {uid} = useJournal();
+  const blockedUserIds = useBlockedUserIds();
+  if (authorIds.length === 0 || !blockedUserIds) return null;
+
+  const ownName = queuedItems.some(({type}) => type === 'prayer.set')
+    ? 'You (waiting to send)'
+    : 'You';
+  const names = authorIds
+    .filter((authorId) => !blockedUserIds.includes(authorId))
+    .map((authorId) => (authorId === uid ? ownName : getMemberName(team, authorId)));
+  return (
+    <ListGroup>
+      <ListRow
+        icon="heart"
+        color="needsPrayer"
+        title={`${authorIds.length} prayed`}
+        subtitle={names.join(', ') || undefined}
+      />
+    </ListGroup>
+  );
+}
+
+export function PrayerButton({
+  shareId,
+  authorIds,
+}: {
+  shareId: string;
+  authorIds: string[];
+}): ReactElement {
+  const journal = useJournal();
+  const undo = useAction(() => setHasPrayed(journal, shareId, false));
+  const pray = useAction(async () => {
+    await setHasPrayed(journal, shareId, true);
+    playSuccessHaptic();
+  });
+  // A second tap only offers to undo, so that a double tap does not take the prayer back.
+  const offerUndo = (): void =>
+    showToast({message: 'You prayed for this', action: {label: 'Undo', onPress: undo.run}});
+
+  return authorIds.includes(journal.uid) ? (
+    <Button label="Prayed" icon="checkmark" variant="neutral" isFlexible onPress={offerUndo} />
+  ) : (
+    <Button label="I prayed" icon="heart" isFlexible onPress={pray.run} />
+  );
+}

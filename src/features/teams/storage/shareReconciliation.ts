@@ -1,0 +1,86 @@
+import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
+import {and, eq, gt} from 'drizzle-orm/sql';
+import type {Queries} from '@/lib/database/database';
+import {entries} from '@/lib/database/schema/journal';
+import {type Share, shares} from '@/lib/database/schema/teams';
+import type {Journal} from '@/lib/journal';
+import {removeSyncItems} from '@/lib/sync/syncQueue';
+import {enqueueUnshare, hasQueuedItem, selectOwnShares} from './shareRepository';
+import {getShareKey, type TeamSyncItem} from './teamOperations';
+import {removeFromCachedFeed} from './teamRepository';
+
+/** Records a change that the server has acknowledged. */
+export function updateShareRow(
+  journal: Journal,
+  shareId: string,
+  getChanges: (share: Share) => Partial<Share>,
+): Promise<void> {
+  return journal.database.write(async (db) => {
+    const share = await db.select().from(shares).where(eq(shares.id, shareId)).get();
+    if (share) await db.update(shares).set(getChanges(share)).where(eq(shares.id, shareId));
+  });
+}
+
+export async function deleteShareRow(db: Queries, shareId: string): Promise<void> {
+  const [share] = await db.delete(shares).where(eq(shares.id, shareId)).returning();
+  if (share) await removeFromCachedFeed(db, share.teamId, shareId);
+}
+
+/** Unshares it at once if its entry was deleted on this phone before the share was known here. */
+async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise<void> {
+  const {id, entryId, teamId, audience, snapshot} = serverShare;
+  const sharedAt = Math.floor(serverShare.sharedAt);
+  await db
+    .insert(shares)
+    .values({
+      id,
+      entryId,
+      teamId,
+      audience,
+      snapshot,
+      sharedAt,
+      hasCustomBody: false,
+      followUpIds: [],
+    });
+
+  const isDeletedLater = and(eq(entries.id, entryId), gt(entries.deletedAt, sharedAt));
+  if (await db.$count(entries, isDeletedLater)) await enqueueUnshare(db, id);
+}
+
+/** Makes the table match `serverShares`, which the server has confirmed, around queued changes. */
+export function reconcileShares(journal: Journal, serverShares: SharedEntry[]): Promise<void> {
+  const serverIds = new Set(serverShares.map(({id}) => id));
+  return journal.database.write(async (db) => {
+    const localShares = new Map((await selectOwnShares(db)).map((share) => [share.id, share]));
+
+    for (const serverShare of serverShares) {
+      const {id, snapshot} = serverShare;
+      const local = localShares.get(id);
+      if (!local) await insertServerShare(db, serverShare);
+      else if (
+        local.queuedItems.length === 0 &&
+        JSON.stringify(local.snapshot) !== JSON.stringify(snapshot)
+      ) {
+        await db.update(shares).set({snapshot}).where(eq(shares.id, id));
+      }
+    }
+
+    for (const local of localShares.values()) {
+      // The SDK hides a share as soon as its delete starts, before the server has applied it.
+      const isInTransit =
+        hasQueuedItem(local, 'share.create') || hasQueuedItem(local, 'share.delete');
+      if (serverIds.has(local.id) || isInTransit) continue;
+      await removeSyncItems(db, getShareKey(local.id));
+      await deleteShareRow(db, local.id);
+    }
+  });
+}
+
+/** Gives up on a refused item and on those queued behind it. */
+export function discardSyncItem(journal: Journal, item: TeamSyncItem): Promise<void> {
+  return journal.database.write(async (db) => {
+    // A replayed create can be refused although its first attempt succeeded.
+    if (item.type === 'share.create') await enqueueUnshare(db, item.payload.shareId);
+    else await removeSyncItems(db, item.orderingKey);
+  });
+}
