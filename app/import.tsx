@@ -1,0 +1,1 @@
+export {DayOneImportScreen as default} from '@/features/backup/ImportScreen';
