@@ -92,3 +92,17 @@ test('acceptance 11: an image saved offline is pending, then uploads', async ({p
   await openTab(page, 'Settings');
   await expect(getText(page, 'Synced')).toBeVisible();
 });
+
+test('a date saved in Auckland is the same date in Los Angeles', async ({page, context}) => {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setTimezoneOverride', {timezoneId: 'Pacific/Auckland'});
+  await page.clock.install({time: new Date('2023-01-01T09:00:00+13:00')});
+  await signInAsNewAccount(page);
+  await createEntry(page, {title: 'New Year'});
+
+  await devTools.send('Emulation.setTimezoneOverride', {timezoneId: 'America/Los_Angeles'});
+  await page.goto('/');
+  await pressButton(page, 'New Year, Dream, Needs prayer, January 1, 2023');
+
+  await expect(getText(page, 'Dream · January 1, 2023')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ImageManipulator} from 'expo-image-manipulator';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {setTimeout} from 'node:timers/promises';
+import * as fieldFooterModule from '@/components/ui/FieldFooter';
 import {countEntries} from '@/features/entries/entryListRepository';
 import {getEntry} from '@/features/entries/entryRepository';
 import {
@@ -209,4 +210,20 @@ test('hides the Photo control when the phone refuses access', async () => {
   await pressControl('Photo');
   await screen.findByText(/Photo access is off/);
   expect(screen.queryByRole('button', {name: 'Photo'})).toBeNull();
+});
+
+test('shows a recovery screen for a render error and keeps the draft', async () => {
+  const {getJournal} = await startDream();
+  const spies = [
+    jest.spyOn(console, 'error').mockReturnValue(undefined),
+    jest.spyOn(fieldFooterModule, 'FieldFooter').mockImplementation(() => {
+      throw new Error('render failed');
+    }),
+  ];
+
+  await fillField('Entry text', 'The last words typed');
+  await screen.findByText('Something went wrong');
+  spies.forEach((spy) => spy.mockRestore());
+
+  expect(await listDrafts(getJournal())).toMatchObject([{fields: {body: 'The last words typed'}}]);
 });
