@@ -4,7 +4,7 @@ const sharedConfig = {
 };
 
 const ESM_ONLY_PACKAGES =
-  'p-timeout|p-limit|yocto-queue|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz|@mediabunny';
+  'p-timeout|stemmer|@audio|opus-decoder|@wasm-audio-decoders|simple-yenc|@eshaz|@mediabunny';
 const REACT_NATIVE_PACKAGES =
   'react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
 
