@@ -1,1 +1,2 @@
-export {};
+export {checkAudioQuota} from './checkAudioQuota';
+export {transcribeAudio} from './transcribeAudio';
