@@ -33,3 +33,15 @@ export function listVerseNumbers(passage: Passage): number[] {
 export function listVerseOsisIds(passage: Passage): string[] {
   return listVerseNumbers(passage).map((verse) => `${passage.book}.${passage.chapter}.${verse}`);
 }
+
+export function containsVerse(passage: Passage, verse: number): boolean {
+  return verse >= passage.verseStart && verse <= getLastVerse(passage);
+}
+
+/** A tap selects a verse, a tap on a second verse makes a range, and a further tap starts again. */
+export function selectVerse(selection: Passage | null, tappedVerse: Passage): Passage | null {
+  if (!selection || selection.verseEnd !== null) return tappedVerse;
+  const verses = [selection.verseStart, tappedVerse.verseStart];
+  if (verses[0] === verses[1]) return null;
+  return createPassage(selection, Math.min(...verses), Math.max(...verses));
+}

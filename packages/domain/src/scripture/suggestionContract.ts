@@ -17,3 +17,12 @@ export interface SuggestedVerse {
 export interface SuggestVersesResponse {
   verses: SuggestedVerse[];
 }
+
+/** Joins an entry's text, leaving out a transcript that was already appended to the body. */
+export function buildQueryText(
+  {title, body, tags}: {title: string; body: string; tags: string[]},
+  transcripts: string[],
+): string {
+  const otherTranscripts = transcripts.filter((transcript) => !body.includes(transcript));
+  return [title, body, ...tags, ...otherTranscripts].join('\n').trim();
+}
