@@ -33,7 +33,11 @@ export function ImageGrid({images, onRemove}: ImageGridProps): ReactElement | nu
               style={[styles.thumbnail, {backgroundColor: colors.inset}]}
             >
               {image.uri ? (
-                <Image source={image.uri} alt="" style={StyleSheet.absoluteFill} />
+                <Image
+                  source={image.uri}
+                  accessibilityLabel={`Photo ${index + 1}`}
+                  style={StyleSheet.absoluteFill}
+                />
               ) : (
                 <AppText variant="caption" isCentered>
                   Not on this phone

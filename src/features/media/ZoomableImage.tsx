@@ -60,7 +60,12 @@ export function ZoomableImage({uri, label, onSwipe}: ZoomableImageProps): ReactE
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View style={styles.frame} collapsable={false}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <Image source={uri} alt={label} contentFit="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            source={uri}
+            accessibilityLabel={label}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>
