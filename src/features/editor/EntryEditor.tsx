@@ -1,10 +1,13 @@
 import {type EntryFields, entryFieldsSchema} from '@hitherto/domain/entries/entryFields';
 import {MAX_BODY_LENGTH, MAX_TITLE_LENGTH} from '@hitherto/domain/entries/limits';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {FormProvider, type Resolver, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {Row} from '@/components/ui/Layout';
 import {EditorClips} from '@/features/recording/EditorClips';
 import {RecorderNotice, type RecorderProblem} from '@/features/recording/recorder/RecorderNotice';
@@ -41,11 +44,18 @@ export function EntryEditor({
 }: EntryEditorProps): ReactElement {
   const form = useForm<EntryFields>({resolver, defaultValues: initialFields});
   const [recorderProblem, setRecorderProblem] = useState<RecorderProblem | null>(null);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function showRecorderProblem(problem: RecorderProblem | null): void {
+    setRecorderProblem(problem);
+    if (problem) scrollView.current?.scrollTo({y: 0});
+  }
 
   return (
     <FormProvider {...form}>
       <EditorFrame entryId={entryId} savedFields={savedFields}>
         <KeyboardAwareScrollView
+          ref={scrollView}
           bottomOffset={TOOLBAR_HEIGHT + spacing.xl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -80,7 +90,7 @@ export function EntryEditor({
           </Row>
         </KeyboardAwareScrollView>
         <EditorToolbar>
-          <RecordTool onProblem={setRecorderProblem} />
+          <RecordTool onProblem={showRecorderProblem} />
           <PhotoTool />
           <EditorScriptureTool />
           <TagTool />

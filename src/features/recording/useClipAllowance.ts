@@ -16,17 +16,17 @@ export interface ClipAllowance {
 }
 
 /** Returns a function that resolves to the next clip's limits, or opens the Paywall and resolves to null. */
-export function useClipAllowance(): () => Promise<ClipAllowance | null> {
+export function useClipAllowance(): (onPurchase?: () => void) => Promise<ClipAllowance | null> {
   const journal = useJournal();
   const hasPremiumAccess = useHasPremiumAccess();
 
-  return async () => {
+  return async (onPurchase) => {
     if (hasPremiumAccess) return {maxDurationSec: MAX_CLIP_DURATION_SEC, freeClipNumber: null};
     const {clipCount, deletedClipCount} = await getClipUsage(journal);
     if (canRecordClip(clipCount, hasPremiumAccess))
       return {maxDurationSec: FREE_CLIP_DURATION_SEC, freeClipNumber: clipCount + 1};
 
-    openPaywall('recording');
+    openPaywall('recording', onPurchase);
     if (deletedClipCount > 0) {
       showToast({
         message: `Erase Recently deleted, in Settings, to free ${formatCount(deletedClipCount, 'clip')}.`,

@@ -18,12 +18,15 @@ export function useRecordNewEntry(): () => void {
   const {createId} = useJournal();
   const requestAllowance = useClipAllowance();
 
-  return useAction(async () => {
-    if (!(await requestAllowance())) return;
+  function openRecorder(): void {
     router.navigate({
       pathname: '/entries/new',
       params: {recordingToken: getSessionToken(createId)},
     });
+  }
+
+  return useAction(async () => {
+    if (await requestAllowance(openRecorder)) openRecorder();
   }, START_FAILURE_MESSAGE).run;
 }
 

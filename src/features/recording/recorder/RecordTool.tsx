@@ -11,9 +11,9 @@ import {pauseAllClips} from '../player/useClipPlayback';
 import {useTranscribeClip} from '../transcription/useTranscribeClip';
 import {type ClipAllowance, useClipAllowance} from '../useClipAllowance';
 import {START_FAILURE_MESSAGE, useIsRecordingRequested} from '../useRecordNewEntry';
+import type {RecordingOutcome} from './recordClip';
 import type {RecorderProblem} from './RecorderNotice';
 import {RecorderSheet} from './RecorderSheet';
-import type {RecordingOutcome} from './useClipRecording';
 import {useDefaultTitle} from './useDefaultTitle';
 
 async function requestMicrophone(): Promise<boolean> {

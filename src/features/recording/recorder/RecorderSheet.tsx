@@ -6,9 +6,10 @@ import {Dialog} from '@/components/ui/Dialog';
 import {Sheet} from '@/components/ui/Sheet';
 import {useAction} from '@/context/useAction';
 import type {ClipAllowance} from '../useClipAllowance';
+import type {RecordingOutcome} from './recordClip';
 import {RecorderControls} from './RecorderControls';
 import {RecorderDisplay} from './RecorderDisplay';
-import {type RecordingOutcome, useClipRecording} from './useClipRecording';
+import {useRecordingSession} from './useRecordingSession';
 
 /** Keeps the screen on while it is mounted. */
 function ForegroundOnlyNote(): ReactElement {
@@ -29,7 +30,8 @@ interface RecorderSheetProps {
 
 /** Records from mount. Keep it mounted until `onEnd`: unmounting releases the recorder. */
 export function RecorderSheet({entryId, allowance, onEnd}: RecorderSheetProps): ReactElement {
-  const {session, isForegroundOnly} = useClipRecording({entryId, onEnd, ...allowance});
+  const session = useRecordingSession(entryId, allowance.maxDurationSec, onEnd);
+  const isForegroundOnly = useStore(session.store, (state) => state.isForegroundOnly);
   const phase = useStore(session.store, (state) => state.phase);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const stopAndKeep = (): void => session.stop('user');

@@ -6,7 +6,7 @@ import {convertToLevel, createWaveform} from '../waveformLevels';
 
 const POLL_INTERVAL_MS = 100;
 const FINISH_EVENT_TIMEOUT_MS = 1_000;
-/** A native timer and the polled duration disagree by less than this. */
+/** A native timer and the polled duration disagree by at most this. */
 const CAP_TOLERANCE_SEC = 1;
 const LIVE_LEVEL_COUNT = 120;
 /** Android reports no call. It feeds the recorder zeros, which a live microphone does not. */
@@ -20,6 +20,8 @@ export interface SessionState {
   durationSec: number;
   /** The most recent levels, oldest first. */
   liveLevels: number[];
+  /** Whether the system pauses this recording when the app leaves the foreground. */
+  isForegroundOnly: boolean;
 }
 
 export interface SessionResult {
@@ -42,6 +44,7 @@ export class RecordingSession {
     phase: 'starting',
     durationSec: 0,
     liveLevels: [],
+    isForegroundOnly: false,
   }));
   private readonly levels: number[] = [];
   private lastPollTime = 0;
@@ -55,7 +58,7 @@ export class RecordingSession {
   ) {}
 
   /** Resolves once the recording has ended and its file is closed. */
-  async record(): Promise<SessionResult> {
+  async record(mode: Pick<SessionState, 'isForegroundOnly'>): Promise<SessionResult> {
     if (this.store.getState().phase === 'stopping') return this.createResult('discard');
     const stopRequest = new Promise<StopReason>((resolve) => (this.resolveStop = resolve));
     // The listener is released with the recorder.
@@ -68,6 +71,7 @@ export class RecordingSession {
       });
     });
 
+    this.store.setState(mode);
     this.resume();
     const timer = setInterval(() => this.pollRecorder(), POLL_INTERVAL_MS);
     const stopReason = await stopRequest;
@@ -104,7 +108,7 @@ export class RecordingSession {
     // A recorder that has stopped by itself reports a duration of 0.
     const unpolledSec = phase === 'recording' ? (clock.getTime() - this.lastPollTime) / 1000 : 0;
     const totalSec = Math.min(maxDurationSec, durationSec + Math.max(0, unpolledSec));
-    const isAtCap = reason === 'interruption' && totalSec > maxDurationSec - CAP_TOLERANCE_SEC;
+    const isAtCap = reason === 'interruption' && totalSec >= maxDurationSec - CAP_TOLERANCE_SEC;
     this.store.setState({phase: 'stopping', durationSec: totalSec});
     this.resolveStop?.(isAtCap ? 'cap' : reason);
   }
