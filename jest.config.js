@@ -23,6 +23,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores is half.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

@@ -1,4 +1,4 @@
-import {act, cleanup, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderRouter} from 'expo-router/testing-library';
 import {AppState, type AppStateStatus} from 'react-native';
 import {useSession} from '@/context/session';
@@ -15,6 +15,7 @@ import {closeTestPhone, createTestPhone} from './testPhone';
 
 const openPhones = new Set<DevServices>();
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
+let unmountApp: (() => void) | undefined;
 
 beforeEach(() => {
   // SQLite and the emulators answer at any moment, so not every update can happen inside `act`.
@@ -25,8 +26,13 @@ beforeEach(() => {
   });
 });
 
+function closeApp(): void {
+  unmountApp?.();
+  unmountApp = undefined;
+}
+
 afterEach(async () => {
-  cleanup();
+  closeApp();
   hideToast();
   for (const phone of openPhones) await closeTestPhone(phone);
   openPhones.clear();
@@ -47,7 +53,7 @@ export interface RenderedApp {
 
 /** Launches the real routes on `services`, after closing any running app, as a restart does. */
 export function launchApp(services = createTestPhone(), initialUrl = '/'): RenderedApp {
-  cleanup();
+  closeApp();
   openPhones.add(services);
   let session: Session | undefined;
   const exposeSession = (value: Session): void => void (session = value);
@@ -57,7 +63,7 @@ export function launchApp(services = createTestPhone(), initialUrl = '/'): Rende
     return null;
   }
 
-  renderRouter('./app', {
+  const {unmount} = renderRouter('./app', {
     initialUrl,
     wrapper: ({children}) => (
       <AppProviders services={services}>
@@ -66,6 +72,7 @@ export function launchApp(services = createTestPhone(), initialUrl = '/'): Rende
       </AppProviders>
     ),
   });
+  unmountApp = unmount;
   // renderRouter installs fake timers, which would stall SQLite and the emulators.
   jest.useRealTimers();
   return {services, getJournal: () => getOpenJournal(session)};
