@@ -1,5 +1,5 @@
 import {router, useLocalSearchParams} from 'expo-router';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {PendingScreen} from '@/components/PendingScreen';
 import {AppText} from '@/components/ui/AppText';
@@ -14,6 +14,7 @@ import {StatusButton} from '@/features/followUps/StatusButton';
 import {ImageGrid} from '@/features/media/ImageGrid';
 import {useMedia} from '@/features/media/useMedia';
 import {EntryClips} from '@/features/recording/EntryClips';
+import {ResurfacingBadge} from '@/features/resurfacing/ResurfacingBadge';
 import {ScriptureCards} from '@/features/scripture/ScriptureCards';
 import {ShareButton} from '@/features/teams/ShareButton';
 import {ShareStatus} from '@/features/teams/ShareStatus';
@@ -23,7 +24,12 @@ import {KIND_APPEARANCE} from './entryAppearance';
 import {EntryMenuButton} from './EntryMenuButton';
 import {useEntry} from './entryQueries';
 
-function EntryDetail({entry}: {entry: Entry}): ReactElement {
+interface EntryDetailProps {
+  entry: Entry;
+  onDeletingChange: (isDeleting: boolean) => void;
+}
+
+function EntryDetail({entry, onDeletingChange}: EntryDetailProps): ReactElement {
   const collection = useCollections().data?.find(({id}) => id === entry.collectionId);
   const images = useMedia(entry.id, 'image').filter(({isDraft}) => !isDraft);
 
@@ -42,7 +48,7 @@ function EntryDetail({entry}: {entry: Entry}): ReactElement {
               icon="create-outline"
               onPress={() => router.navigate(`/entries/${entry.id}/edit`)}
             />
-            <EntryMenuButton entry={entry} />
+            <EntryMenuButton entry={entry} onDeletingChange={onDeletingChange} />
           </>
         }
       />
@@ -58,6 +64,7 @@ function EntryDetail({entry}: {entry: Entry}): ReactElement {
             />
           )}
           {entry.sourceName !== '' && <Badge text={`Given by ${entry.sourceName}`} icon="person" />}
+          <ResurfacingBadge entry={entry} />
         </Row>
         {entry.body !== '' && (
           <AppText variant="entryBody" selectable>
@@ -87,6 +94,16 @@ function EntryDetail({entry}: {entry: Entry}): ReactElement {
 export function EntryDetailScreen(): ReactElement {
   const {entryId} = useLocalSearchParams<{entryId: string}>();
   const query = useEntry(entryId);
-  if (query.data === undefined) return <PendingScreen title="Entry" query={query} />;
-  return query.data ? <EntryDetail entry={query.data} /> : <NotFoundScreen />;
+  // The query turns null on deletion, while the screen is still animating out.
+  const [deletingEntry, setDeletingEntry] = useState<Entry | null>(null);
+  const entry = deletingEntry ?? query.data;
+
+  if (entry === undefined) return <PendingScreen title="Entry" query={query} />;
+  if (entry === null) return <NotFoundScreen />;
+  return (
+    <EntryDetail
+      entry={entry}
+      onDeletingChange={(isDeleting) => setDeletingEntry(isDeleting ? entry : null)}
+    />
+  );
 }

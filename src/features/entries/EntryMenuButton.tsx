@@ -6,18 +6,36 @@ import {HeaderButton} from '@/components/ui/ScreenHeader';
 import {useJournal} from '@/context/journal';
 import {showToast} from '@/context/toast';
 import {useAction} from '@/context/useAction';
+import {ReminderDateSheet} from '@/features/resurfacing/ReminderDateSheet';
+import {
+  getResurfacingMenuItems,
+  useResurfacingPreference,
+} from '@/features/resurfacing/useResurfacingPreference';
 import type {Entry} from '@/lib/database/schema/journal';
 import {navigateBack} from '@/lib/navigation';
 import {deleteEntry, restoreEntry} from './entryDeletionRepository';
 
-export function EntryMenuButton({entry}: {entry: Entry}): ReactElement {
+interface EntryMenuButtonProps {
+  entry: Entry;
+  /** Called with true before the entry is deleted, and with false if that fails. */
+  onDeletingChange: (isDeleting: boolean) => void;
+}
+
+export function EntryMenuButton({entry, onDeletingChange}: EntryMenuButtonProps): ReactElement {
   const journal = useJournal();
-  const [openOverlay, setOpenOverlay] = useState<'menu' | 'delete' | null>(null);
+  const [openOverlay, setOpenOverlay] = useState<'menu' | 'reminder' | 'delete' | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
+  const {setReminderDate, toggleResurfacing} = useResurfacingPreference(entry);
 
   const restore = useAction(() => restoreEntry(journal, entry.id));
   const remove = useAction(async () => {
-    await deleteEntry(journal, entry.id);
+    onDeletingChange(true);
+    try {
+      await deleteEntry(journal, entry.id);
+    } catch (error) {
+      onDeletingChange(false);
+      throw error;
+    }
     navigateBack();
     showToast({message: 'Entry deleted', action: {label: 'Undo', onPress: restore.run}});
   });
@@ -33,6 +51,10 @@ export function EntryMenuButton({entry}: {entry: Entry}): ReactElement {
         <MenuSheet
           title="This entry"
           items={[
+            ...getResurfacingMenuItems(entry, {
+              onRemind: () => setOpenOverlay('reminder'),
+              onToggle: toggleResurfacing,
+            }),
             {
               label: 'Delete entry',
               icon: 'trash-outline',
@@ -40,6 +62,13 @@ export function EntryMenuButton({entry}: {entry: Entry}): ReactElement {
               onPress: () => setOpenOverlay('delete'),
             },
           ]}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay === 'reminder' && (
+        <ReminderDateSheet
+          currentDate={entry.reminderDate}
+          onSelect={setReminderDate}
           onClose={closeOverlay}
         />
       )}

@@ -1,35 +1,26 @@
-import {followUpTextSchema} from '@hitherto/domain/entries/entryFields';
-import {MAX_FOLLOW_UP_LENGTH} from '@hitherto/domain/entries/limits';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Row} from '@/components/ui/Layout';
-import {Sheet} from '@/components/ui/Sheet';
-import {TextField} from '@/components/ui/TextField';
 import {useJournal} from '@/context/journal';
 import {showToast} from '@/context/toast';
 import {useAction} from '@/context/useAction';
 import type {Entry} from '@/lib/database/schema/journal';
 import {playSuccessHaptic} from '@/lib/device/haptics';
-import {addNote, addPrayer} from './followUpRepository';
+import {addNote, addPrayer, deleteFollowUp} from './followUpRepository';
+import {FollowUpSheet} from './FollowUpSheet';
 
 export function FollowUpActions({entry}: {entry: Entry}): ReactElement {
   const journal = useJournal();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
 
+  const undoPrayer = useAction((followUpId: string) => deleteFollowUp(journal, followUpId));
   const pray = useAction(async () => {
-    await addPrayer(journal, entry.id);
+    const followUpId = await addPrayer(journal, entry.id);
     playSuccessHaptic();
-    showToast({message: 'Prayer noted'});
-  });
-  const saveNote = useAction(async () => {
-    const {error} = followUpTextSchema.safeParse(text);
-    setErrorMessage(error?.issues[0]?.message);
-    if (error) return;
-    await addNote(journal, entry.id, {text});
-    setText('');
-    setIsSheetOpen(false);
+    showToast({
+      message: 'Prayer noted',
+      action: {label: 'Undo', onPress: () => undoPrayer.run(followUpId)},
+    });
   });
 
   return (
@@ -37,21 +28,17 @@ export function FollowUpActions({entry}: {entry: Entry}): ReactElement {
       <Button label="Prayed" icon="heart-outline" variant="outline" isFlexible onPress={pray.run} />
       <Button label="Add follow-up" icon="add" isFlexible onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
-        <Sheet
+        <FollowUpSheet
+          entry={entry}
+          kind="note"
           title="Add follow-up"
+          onSubmit={async (values) => {
+            await addNote(journal, entry.id, values);
+            setIsSheetOpen(false);
+            showToast({message: 'Follow-up saved'});
+          }}
           onClose={() => setIsSheetOpen(false)}
-          footer={<Button label="Save follow-up" onPress={saveNote.run} />}
-        >
-          <TextField
-            label="Follow-up"
-            value={text}
-            onChangeText={setText}
-            errorMessage={errorMessage}
-            maxLength={MAX_FOLLOW_UP_LENGTH}
-            multiline
-            autoFocus
-          />
-        </Sheet>
+        />
       )}
     </Row>
   );

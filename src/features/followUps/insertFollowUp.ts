@@ -14,15 +14,13 @@ export async function insertFollowUp(
 ): Promise<string> {
   const id = journal.createId();
   const now = journal.clock.getTime();
-  await db
-    .insert(followUps)
-    .values({
-      ...fields,
-      id,
-      text,
-      occurredAt,
-      createdAt: now,
-      fieldUpdatedAt: stampFields({}, {text, occurredAt}, now),
-    });
+  await db.insert(followUps).values({
+    ...fields,
+    id,
+    text,
+    occurredAt,
+    createdAt: now,
+    fieldUpdatedAt: stampFields({}, {text, occurredAt}, now),
+  });
   return id;
 }

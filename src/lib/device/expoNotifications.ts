@@ -71,7 +71,8 @@ export function createExpoNotifications(): Notifications {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });

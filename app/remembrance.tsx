@@ -1,0 +1,1 @@
+export {ResurfacingScreen as default} from '@/features/resurfacing/ResurfacingScreen';

@@ -1,0 +1,1 @@
+export {FulfilledEntryListScreen as default} from '@/features/followUps/FulfilledEntryListScreen';
