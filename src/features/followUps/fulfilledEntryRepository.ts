@@ -3,7 +3,6 @@ import {and, desc, eq, isNull, sql} from 'drizzle-orm/sql';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {entries, type Entry, followUps} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
-import {NEWEST_FIRST} from './followUpRepository';
 
 const EXCERPT_LENGTH = 400;
 
@@ -24,7 +23,7 @@ export function listFulfilledEntries(journal: Journal): Promise<FulfilledEntry[]
       .select({id: followUps.id})
       .from(followUps)
       .where(and(eq(followUps.entryId, entries.id), eq(followUps.toStatus, 'fulfilled')))
-      .orderBy(...NEWEST_FIRST)
+      .orderBy(desc(followUps.createdAt), desc(sql`${followUps}.rowid`))
       .limit(1);
     const firstNoteText = sql`(
       select text from follow_ups

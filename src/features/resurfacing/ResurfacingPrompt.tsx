@@ -1,3 +1,4 @@
+import {useNavigation} from 'expo-router';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Row} from '@/components/ui/Layout';
@@ -34,6 +35,7 @@ export function ResurfacingPrompt({
 }: ResurfacingPromptProps): ReactElement {
   const journal = useJournal();
   const today = useToday();
+  const navigation = useNavigation();
   const [openOverlay, setOpenOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
 
@@ -49,6 +51,8 @@ export function ResurfacingPrompt({
 
   const {setReminderDate, toggleResurfacing} = useResurfacingPreference(entry, skipEntry);
   const respond = useAction(async (response: 'prayed' | 'skipped') => {
+    // The second tap of a double tap arrives while the screen is closing.
+    if (!navigation.isFocused()) return;
     onInteract();
     if (response === 'skipped') return skipEntry();
     await answerPrompt(journal, entry.id, {kind: 'prayed'});

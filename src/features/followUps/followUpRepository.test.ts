@@ -1,0 +1,191 @@
+import {deleteEntry, purgeEntry} from '@/features/entries/entryDeletionRepository';
+import {getEntry, updateEntryRow} from '@/features/entries/entryRepository';
+import {createTestEntry, createTestJournal} from '../../../dev/testing/testJournal';
+import {getFollowUpDraft, saveFollowUpDraft} from './followUpDraftRepository';
+import {
+  addNote,
+  addPrayer,
+  changeStatus,
+  deleteFollowUp,
+  listFollowUps,
+  updateFollowUp,
+} from './followUpRepository';
+import {listFulfilledEntries} from './fulfilledEntryRepository';
+
+let journal;
+let entryId;
+
+beforeEach(async () => {
+  journal = await createTestJournal();
+  journal.clock.setTime(new Date(2027, 0, 10, 12).getTime());
+  entryId = await createTestEntry(journal, {occurredAt: '2026-05-12'});
+});
+
+async function createNote(text) {
+  await addNote(journal, entryId, {text});
+  return (await listFollowUps(journal, entryId))[0];
+}
+
+describe('a note', () => {
+  test('is stored trimmed, with LF line ends and today’s date', async () => {
+    expect(await createNote('  He called.\r\nTwice. ')).toMatchObject({
+      text: 'He called.\nTwice.',
+      occurredAt: '2027-01-10',
+    });
+  });
+
+  test('can have 5,000 characters', async () => {
+    expect((await createNote('a'.repeat(5_000))).text).toHaveLength(5_000);
+  });
+
+  test.each([
+    ['blank text', {text: ' \n '}, 'Write a few words first.'],
+    ['5,001 characters', {text: 'a'.repeat(5_001)}, '5,000 characters or fewer'],
+    ['an impossible date', {text: 'He called.', occurredAt: '2026-02-30'}, 'Choose a date.'],
+  ])('with %s is refused', async (_name, content, message) => {
+    await expect(addNote(journal, entryId, content)).rejects.toThrow(message);
+  });
+
+  test('is ordered by the date that it happened', async () => {
+    await addPrayer(journal, entryId);
+    await addNote(journal, entryId, {text: 'He called.', occurredAt: '2026-11-02'});
+    expect((await listFollowUps(journal, entryId)).map(({kind}) => kind)).toEqual([
+      'prayed',
+      'note',
+    ]);
+  });
+
+  test('stamps only the field that an edit changed', async () => {
+    const note = await createNote('He called.');
+    await updateFollowUp(journal, note.id, {text: 'He wrote.', occurredAt: note.occurredAt});
+    const [{text, fieldUpdatedAt}] = await listFollowUps(journal, entryId);
+
+    expect(text).toBe('He wrote.');
+    expect(fieldUpdatedAt.text).toBeGreaterThan(note.fieldUpdatedAt.text);
+    expect(fieldUpdatedAt.occurredAt).toBe(note.fieldUpdatedAt.occurredAt);
+  });
+
+  test('cannot be edited to blank text', async () => {
+    const {id, occurredAt} = await createNote('He called.');
+    await expect(updateFollowUp(journal, id, {text: '', occurredAt})).rejects.toThrow(
+      'Write a few words',
+    );
+  });
+
+  test('is deleted alone', async () => {
+    const kept = await createNote('He called.');
+    await deleteFollowUp(journal, (await createNote('He wrote.')).id);
+    expect(await listFollowUps(journal, entryId)).toEqual([kept]);
+  });
+});
+
+describe('a status change', () => {
+  test('updates the entry and records what happened and when', async () => {
+    const content = {text: 'He came home.', occurredAt: '2026-12-24'};
+    await changeStatus(journal, entryId, 'fulfilled', content);
+
+    expect((await getEntry(journal, entryId)).status).toBe('fulfilled');
+    expect(await listFollowUps(journal, entryId)).toMatchObject([
+      {kind: 'status_change', fromStatus: 'needs_prayer', toStatus: 'fulfilled', ...content},
+    ]);
+  });
+
+  test('to the current status writes nothing', async () => {
+    await changeStatus(journal, entryId, 'needs_prayer');
+    expect(await listFollowUps(journal, entryId)).toEqual([]);
+  });
+});
+
+describe('a draft', () => {
+  const values = {text: 'He said that', occurredAt: '2027-01-09'};
+
+  test.each([
+    ['note', 'removed when its note is saved', () => addNote(journal, entryId, values), null],
+    [
+      'note',
+      'kept when its note is refused',
+      () => addNote(journal, entryId, {text: ''}).catch(() => {}),
+      values,
+    ],
+    ['status_change', 'kept when a note is saved', () => addNote(journal, entryId, values), values],
+    [
+      'status_change',
+      'kept by a change to in progress',
+      () => changeStatus(journal, entryId, 'in_progress'),
+      values,
+    ],
+    [
+      'note',
+      'erased with its entry',
+      () => deleteEntry(journal, entryId).then(() => purgeEntry(journal, entryId)),
+      null,
+    ],
+  ])('of a %s is %s', async (draftKey, _name, write, expected) => {
+    await saveFollowUpDraft(journal, {entryId, draftKey}, values);
+    await write();
+    expect(await getFollowUpDraft(journal, {entryId, draftKey})).toEqual(expected);
+  });
+});
+
+describe('the fulfilled list', () => {
+  test('pairs each entry with its outcome, most recently fulfilled first', async () => {
+    const otherId = await createTestEntry(journal, {title: 'The door', occurredAt: '2026-06-01'});
+    await changeStatus(journal, entryId, 'fulfilled', {
+      text: 'He came home.',
+      occurredAt: '2026-12-24',
+    });
+    await changeStatus(journal, otherId, 'fulfilled', {
+      text: 'I got the job.',
+      occurredAt: '2026-07-01',
+    });
+
+    expect(await listFulfilledEntries(journal)).toMatchObject([
+      {
+        id: entryId,
+        title: 'The river',
+        occurredAt: '2026-05-12',
+        fulfilledAt: '2026-12-24',
+        outcome: 'He came home.',
+      },
+      {
+        id: otherId,
+        title: 'The door',
+        occurredAt: '2026-06-01',
+        fulfilledAt: '2026-07-01',
+        outcome: 'I got the job.',
+      },
+    ]);
+  });
+
+  test('takes the first note since the change when the change has no text', async () => {
+    await changeStatus(journal, entryId, 'fulfilled', {text: '', occurredAt: '2026-12-24'});
+    for (const occurredAt of ['2026-12-01', '2026-12-26', '2026-12-30'])
+      await addNote(journal, entryId, {text: `Note of ${occurredAt}`, occurredAt});
+
+    expect(await listFulfilledEntries(journal)).toMatchObject([{outcome: 'Note of 2026-12-26'}]);
+  });
+
+  test('uses the change that was made last, even when it is dated earlier', async () => {
+    await changeStatus(journal, entryId, 'fulfilled', {text: 'Too soon.'});
+    await changeStatus(journal, entryId, 'in_progress');
+    await changeStatus(journal, entryId, 'fulfilled', {
+      text: 'He came home.',
+      occurredAt: '2026-12-24',
+    });
+
+    expect(await listFulfilledEntries(journal)).toMatchObject([{outcome: 'He came home.'}]);
+  });
+
+  test('includes a fulfilled entry with no recorded change', async () => {
+    await journal.database.write((db) => updateEntryRow(db, entryId, {status: 'fulfilled'}, 0));
+    expect(await listFulfilledEntries(journal)).toMatchObject([{fulfilledAt: null, outcome: null}]);
+  });
+
+  test('leaves out reopened and deleted entries', async () => {
+    await changeStatus(journal, entryId, 'fulfilled');
+    await changeStatus(journal, entryId, 'in_progress');
+    await deleteEntry(journal, await createTestEntry(journal, {status: 'fulfilled'}));
+
+    expect(await listFulfilledEntries(journal)).toEqual([]);
+  });
+});
