@@ -199,7 +199,7 @@ test('shows a photo saved offline as pending until it uploads', async () => {
 
   await services.connectivity.setIsOffline(false);
 
-  await waitFor(() => expect(screen.queryByText('1 photo pending upload')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1 photo pending upload')).not.toBeOnTheScreen());
 });
 
 test('hides the Photo control when the phone refuses access', async () => {

@@ -21,7 +21,8 @@ async function createTwoEntries(journal) {
 
 const launchWithEntries = (initialUrl) => launchSignedIn({initialUrl, arrange: createTwoEntries});
 const findCard = (title) => screen.findByRole('button', {name: new RegExp(`^${title},`)});
-const waitForRemoval = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const waitForRemoval = (text) =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test('groups entries under their month', async () => {
   await launchWithEntries();
