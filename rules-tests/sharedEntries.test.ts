@@ -20,10 +20,10 @@ import {
   createOwnSharesQuery,
   getShareRef,
 } from '@/features/teams/firestore/teamQueries';
+import {createTestSnapshot} from '../dev/testing/testSnapshot';
 import {getFirestoreAs, seedDocuments} from './rulesEnvironment';
 import {
   createTestShare,
-  createTestSnapshot,
   testAccess,
   LEADERS_SHARE_ID,
   MEMBER_ROLES,

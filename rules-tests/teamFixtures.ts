@@ -1,6 +1,6 @@
-import type {EntrySnapshot} from '@hitherto/domain/teams/sharedEntry';
 import {type Firestore, type FirestoreError, Timestamp} from 'firebase/firestore';
 import {createSharePayload, type NewShare} from '@/features/teams/firestore/shareWrites';
+import {createTestSnapshot} from '../dev/testing/testSnapshot';
 import {getFirestoreAs, seedDocuments, setUpRulesEnvironment} from './rulesEnvironment';
 
 /** Each role is also the uid. `owner` is a plain member who wrote the seeded content. */
@@ -12,19 +12,6 @@ export const SIGNED_IN_ROLES = ROLES.filter((role) => role !== 'signedOut');
 export const TEAM_SHARE_ID = 'team1_open';
 export const LEADERS_SHARE_ID = 'team1_leaders';
 export const NEW_SHARE_ID = 'team1_new';
-
-export function createTestSnapshot(overrides: Partial<EntrySnapshot> = {}): EntrySnapshot {
-  return {
-    title: 'The river under the door',
-    kind: 'dream',
-    body: 'Everything it touched turned green.',
-    scriptureRefs: [{book: 'Ezek', chapter: 47, verseStart: 9, verseEnd: null, source: 'manual'}],
-    occurredAt: '2026-11-02',
-    status: 'needs_prayer',
-    tags: ['water'],
-    ...overrides,
-  };
-}
 
 export function createTestShare(overrides: Partial<NewShare> = {}): NewShare {
   return {

@@ -10,7 +10,7 @@ const TEAM_ID = 'tuesdayPrayer';
 const INVITE_CODE = 'PRAY4776';
 
 /** The `seed-` members have no account. */
-const MEMBER_NAMES = {
+export const MEMBER_NAMES = {
   'dev-leader': 'Daniel',
   'seed-grace': 'Grace',
   'dev-premium': 'Ruth',
@@ -60,13 +60,13 @@ function createSnapshot({
   };
 }
 
-function addPost(batch: WriteBatch, post: TeamPost, postIndex: number): void {
+function addPost(batch: WriteBatch, teamId: string, post: TeamPost, postIndex: number): void {
   const {sharedBy, ageHours, prayerCount, comments = [], followUps = []} = post;
-  const shareRef = adminFirestore.doc(`sharedEntries/${TEAM_ID}_post${postIndex}`);
+  const shareRef = adminFirestore.doc(`sharedEntries/${teamId}_post${postIndex}`);
   const getChildTimestamp = (index: number): Timestamp => getPastTimestamp(ageHours / (index + 2));
 
   batch.set(shareRef, {
-    teamId: TEAM_ID,
+    teamId,
     entryId: `seed-post-${postIndex}`,
     sharedBy,
     audience: post.audience ?? 'team',
@@ -93,6 +93,12 @@ function addPost(batch: WriteBatch, post: TeamPost, postIndex: number): void {
   });
 }
 
+export async function seedTeamPosts(teamId: string): Promise<void> {
+  const batch = adminFirestore.batch();
+  TEAM_POSTS.forEach((post, index) => addPost(batch, teamId, post, index));
+  await batch.commit();
+}
+
 export async function seedTeam(): Promise<void> {
   const team: TeamFields = {
     name: 'Tuesday Prayer',
@@ -100,11 +106,11 @@ export async function seedTeam(): Promise<void> {
     memberIds: MEMBER_IDS,
     memberNames: MEMBER_NAMES,
   };
-  const batch = adminFirestore
+  await adminFirestore
     .batch()
     .set(adminFirestore.doc(`teams/${TEAM_ID}`), {...team, createdAt: getPastTimestamp(9_000)})
     .set(adminFirestore.doc(`teams/${TEAM_ID}/private/invite`), {inviteCode: INVITE_CODE})
-    .set(adminFirestore.doc(`inviteCodes/${INVITE_CODE}`), {teamId: TEAM_ID});
-  TEAM_POSTS.forEach((post, index) => addPost(batch, post, index));
-  await batch.commit();
+    .set(adminFirestore.doc(`inviteCodes/${INVITE_CODE}`), {teamId: TEAM_ID})
+    .commit();
+  await seedTeamPosts(TEAM_ID);
 }

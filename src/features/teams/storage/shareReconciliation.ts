@@ -30,18 +30,16 @@ export async function deleteShareRow(db: Queries, shareId: string): Promise<void
 async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise<void> {
   const {id, entryId, teamId, audience, snapshot} = serverShare;
   const sharedAt = Math.floor(serverShare.sharedAt);
-  await db
-    .insert(shares)
-    .values({
-      id,
-      entryId,
-      teamId,
-      audience,
-      snapshot,
-      sharedAt,
-      hasCustomBody: false,
-      followUpIds: [],
-    });
+  await db.insert(shares).values({
+    id,
+    entryId,
+    teamId,
+    audience,
+    snapshot,
+    sharedAt,
+    hasCustomBody: false,
+    followUpIds: [],
+  });
 
   const isDeletedLater = and(eq(entries.id, entryId), gt(entries.deletedAt, sharedAt));
   if (await db.$count(entries, isDeletedLater)) await enqueueUnshare(db, id);
