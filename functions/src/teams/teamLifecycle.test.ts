@@ -101,6 +101,14 @@ test('closing a team deletes everything of it', async () => {
   await waitUntil(async () => !(await Promise.all(references.map(isStored))).includes(true));
 });
 
+test('the cleanup ignores the event that its own delete causes', async () => {
+  const reference = getRemovedMemberRef('missingTeam', 'removed');
+  await reference.set({});
+  const data = {before: {exists: false}, after: {exists: false}};
+  await teamFunctions.cleanUpTeam.run({data, params: {teamId: 'missingTeam'}});
+  expect(await isStored(reference)).toBe(true);
+});
+
 test('closing a team twice succeeds', async () => {
   const {teamId, leaderId} = await createTestTeam();
   await callAs(leaderId, deleteTeam, {teamId});

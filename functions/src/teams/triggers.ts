@@ -14,7 +14,8 @@ import {
 import {getReportsRef, getSharesRef} from './references';
 import {getDisplayName} from './teamAccess';
 
-// Events can repeat and arrive out of order, so every handler is idempotent.
+// Events can repeat and arrive out of order, so every handler is idempotent. A cleanup deletes
+// its already missing document again, so it must ignore an event for a document that did not exist.
 const TRIGGER_OPTIONS = {region: 'us-central1', retry: true};
 
 const COUNTER_FIELDS: Record<string, string> = {
@@ -26,7 +27,7 @@ const COUNTER_FIELDS: Record<string, string> = {
 export const cleanUpSharedEntry = onDocumentDeleted(
   {...TRIGGER_OPTIONS, document: 'sharedEntries/{shareId}'},
   async ({data, params}) => {
-    if (data) await deleteShareContent(params.shareId, data.get('teamId'));
+    if (data?.exists) await deleteShareContent(params.shareId, data.get('teamId'));
   },
 );
 
@@ -34,10 +35,10 @@ export const cleanUpSharedEntry = onDocumentDeleted(
 export const cleanUpTeam = onDocumentWritten(
   {...TRIGGER_OPTIONS, document: 'teams/{teamId}'},
   async ({data, params: {teamId}}) => {
-    if (!data) return;
+    if (!data?.before.exists) return;
     if (!data.after.exists) return deleteTeamContent(teamId);
 
-    const previousIds: string[] = data.before.get('memberIds') ?? [];
+    const previousIds: string[] = data.before.get('memberIds');
     const currentIds: string[] = data.after.get('memberIds');
     for (const uid of previousIds.filter((memberId) => !currentIds.includes(memberId))) {
       await deleteMemberShares(teamId, uid, data.after.updateTime?.toMillis());
