@@ -7,6 +7,7 @@ import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {ListGroup} from '@/components/ui/Section';
 import {openPaywall} from '@/features/subscription/usePremiumGate';
+import {spacing} from '@/styles/tokens';
 import {describeMissingEntries} from './insightsText';
 
 const BENEFITS = [
@@ -40,7 +41,7 @@ const BENEFITS = [
 export function InsightsOffer({entryCount}: {entryCount: number}): ReactElement {
   return (
     <>
-      <Card isFeatured>
+      <Card isFeatured style={{gap: spacing.md}}>
         <AppText role="heading" variant="sectionTitle">
           See what keeps returning
         </AppText>

@@ -5,7 +5,6 @@ import {Button} from '@/components/ui/Button';
 import {EmptyState, ErrorState} from '@/components/ui/EmptyState';
 import {InfoCard} from '@/components/ui/InfoCard';
 import {Notice} from '@/components/ui/Notice';
-import {ProgressBar} from '@/components/ui/ProgressBar';
 import {SkeletonCards} from '@/components/ui/Skeleton';
 import {formatCount} from '@/lib/formatting';
 import {HiddenThemes} from './HiddenThemes';
@@ -14,6 +13,8 @@ import {describeMissingEntries} from './insightsText';
 import {CitedScriptures, DateClusters, RecurringWords, StatusSummary} from './PatternSections';
 import {ResultFooter} from './ResultFooter';
 import {ThemeChart} from './ThemeChart';
+import {orderThemes} from './themeOrder';
+import {ThresholdProgress} from './ThresholdProgress';
 import {TopThemes} from './TopThemes';
 import {type InsightsRefresh, useInsightsRefresh} from './useInsights';
 
@@ -24,10 +25,7 @@ function TooFewEntries({entryCount}: {entryCount: number}): ReactElement {
       title={describeMissingEntries(entryCount)}
       message="Themes, seasons and recurring words appear here as your journal grows."
     >
-      <ProgressBar
-        label={`${entryCount} of ${MIN_PATTERN_ENTRY_COUNT} entries`}
-        fraction={entryCount / MIN_PATTERN_ENTRY_COUNT}
-      />
+      <ThresholdProgress entryCount={entryCount} />
       <Button
         label="New entry"
         icon="create-outline"
@@ -60,13 +58,14 @@ export function InsightsReport({insights}: {insights: Insights}): ReactElement {
   if (!result) return refresh.hasFailed ? <ErrorState onRetry={refresh.run} /> : <SkeletonCards />;
 
   const {patterns, computedAt} = result;
+  const themes = orderThemes(patterns.themes, ({entryIndexes}) => entryIndexes.length);
   return (
     <>
       <RefreshNotice uncountedCount={entryCount - patterns.entryCount} refresh={refresh} />
-      {patterns.themes.length > 0 ? (
+      {themes.length > 0 ? (
         <>
-          <TopThemes themes={patterns.themes} />
-          <ThemeChart themes={patterns.themes} entryDates={patterns.entryDates} />
+          <TopThemes themes={themes} />
+          <ThemeChart themes={themes} entryDates={patterns.entryDates} />
         </>
       ) : (
         <InfoCard

@@ -13,6 +13,8 @@ import {spacing} from '@/styles/tokens';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
+/** The tallest bar reaches full height only from this count. */
+const MIN_SCALE_COUNT = 3;
 const BAR_RADIUS = 5;
 /** Bars from this share of the tallest one take the full color. */
 const PEAK_FRACTION = 0.66;
@@ -28,8 +30,8 @@ function MonthBar({month, maxCount, color, onSelect}: MonthBarProps): ReactEleme
   const {colors} = useTheme();
   const entryCount = month.entryIndexes.length;
   const monthName = formatMonth(month.monthStart);
-  const fraction = entryCount / maxCount;
-  const height = Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT);
+  const scaleCount = Math.max(maxCount, MIN_SCALE_COUNT);
+  const height = Math.max(MIN_BAR_HEIGHT, (entryCount / scaleCount) * MAX_BAR_HEIGHT);
   const label = `${monthName}, ${formatEntryCount(entryCount)}`;
 
   // Twelve columns leave no room to scale the text; the list view scales instead.
@@ -45,7 +47,7 @@ function MonthBar({month, maxCount, color, onSelect}: MonthBarProps): ReactEleme
           height={height}
           rx={Math.min(BAR_RADIUS, height / 2)}
           fill={colors[color]}
-          opacity={fraction >= PEAK_FRACTION ? 1 : 0.4}
+          opacity={entryCount / maxCount >= PEAK_FRACTION ? 1 : 0.4}
         />
       </Svg>
       <AppText {...textProps}>{monthName[0]}</AppText>

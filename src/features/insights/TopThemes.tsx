@@ -3,35 +3,36 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {Section} from '@/components/ui/Section';
+import {spacing} from '@/styles/tokens';
 import {CountBar, getThemeColor} from './CountBar';
+import {describeOtherWords} from './insightsText';
 import {openInsightEntries} from './openInsightEntries';
-
-const COLLAPSED_THEME_COUNT = 5;
-
-function describeTerms({terms}: Theme): string | undefined {
-  return terms.length > 1 ? terms.map(({label}) => label).join(', ') : undefined;
-}
+import {LEADING_THEME_COUNT} from './themeOrder';
 
 export function TopThemes({themes}: {themes: Theme[]}): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownThemes = isExpanded ? themes : themes.slice(0, COLLAPSED_THEME_COUNT);
+  const shownThemes = isExpanded ? themes : themes.slice(0, LEADING_THEME_COUNT);
+  const isExpandable = themes.length > LEADING_THEME_COUNT;
   const maxCount = Math.max(...themes.map(({entryIndexes}) => entryIndexes.length));
 
   return (
     <Section title="Top themes">
-      <Card>
+      <Card style={isExpandable && {paddingBottom: spacing.xs}}>
         {shownThemes.map((theme, themeIndex) => (
           <CountBar
             key={theme.key}
             title={theme.label}
-            detail={describeTerms(theme)}
+            detail={describeOtherWords(
+              theme.label,
+              theme.terms.map(({label}) => label),
+            )}
             entryCount={theme.entryIndexes.length}
             maxCount={maxCount}
             color={getThemeColor(themeIndex)}
             onPress={() => openInsightEntries({type: 'theme', id: theme.key})}
           />
         ))}
-        {themes.length > COLLAPSED_THEME_COUNT && (
+        {isExpandable && (
           <Button
             label={isExpanded ? 'Show fewer themes' : `Show all ${themes.length} themes`}
             variant="text"

@@ -2,6 +2,7 @@ import {
   describeComputedAt,
   describeCountedWords,
   describeMissingEntries,
+  describeOtherWords,
   formatDateRange,
 } from './insightsText';
 
@@ -33,4 +34,11 @@ test.each([
   [['door', 'keys', 'gate'], '“door”, “keys” or “gate”'],
 ])('names the counted words %j', (words, expected) => {
   expect(describeCountedWords(words)).toBe(`Entries with ${expected} in their words or tags.`);
+});
+
+test.each([
+  ['Water', ['water', 'river', 'boat'], 'with river, boat'],
+  ['Doors and keys', ['doors', 'keys'], undefined],
+])('names the words that the label %s leaves out', (label, words, expected) => {
+  expect(describeOtherWords(label, words)).toBe(expected);
 });

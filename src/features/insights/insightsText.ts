@@ -47,3 +47,13 @@ export function describeCountedWords(words: string[]): string {
   const alternatives = [quotedWords.slice(0, -1).join(', '), quotedWords.at(-1)].filter(Boolean);
   return `Entries with ${alternatives.join(' or ')} in their words or tags.`;
 }
+
+export function formatPersonCount(personCount: number): string {
+  return formatCount(personCount, 'person', 'people');
+}
+
+/** "with river, boat", for the words of a theme that its label does not name. */
+export function describeOtherWords(label: string, words: string[]): string | undefined {
+  const otherWords = words.slice(1).filter((word) => !label.endsWith(` and ${word}`));
+  return otherWords.length > 0 ? `with ${otherWords.join(', ')}` : undefined;
+}

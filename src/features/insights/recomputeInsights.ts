@@ -2,7 +2,7 @@ import {computePatterns} from '@hitherto/domain/insights/computePatterns';
 import type {YieldControl} from '@hitherto/domain/insights/cooccurrence';
 import {getRecomputeDelayMs} from '@hitherto/domain/insights/recomputeSchedule';
 import {type DatedEntryTerms, TermIndex} from '@hitherto/domain/insights/termIndex';
-import {and, eq, isNull, sql} from 'drizzle-orm/sql';
+import {and, isNull, sql} from 'drizzle-orm/sql';
 import type {EntryCursor} from '@/features/entries/entryListRepository';
 import {entryTerms} from '@/lib/database/schema/insights';
 import {entries} from '@/lib/database/schema/journal';
@@ -12,6 +12,8 @@ import {storedInsightsRequestedAt, storedInsightsResult} from './storedValues';
 
 const PAGE_SIZE = 200;
 const TIME_SLICE_MS = 12;
+
+type TermRow = [id: string, occurredAt: string, createdAt: number, refs: string, terms: string];
 
 /** Returns to the event loop once a time slice is used up, so that touches are handled. */
 function createYieldControl(): YieldControl {
@@ -24,23 +26,30 @@ function createYieldControl(): YieldControl {
 }
 
 /** Each page is a read of its own, so that a save never waits for the whole journal. */
-function readTermPage(
+async function readTermPage(
   journal: Journal,
   cursor?: EntryCursor,
 ): Promise<(DatedEntryTerms & EntryCursor)[]> {
-  const {id, occurredAt, createdAt, scriptureRefs} = entries;
   const isAfterCursor =
     cursor &&
-    sql`(${occurredAt}, ${createdAt}, ${id}) > (${cursor.occurredAt}, ${cursor.createdAt}, ${cursor.id})`;
-  return journal.database.read((db) =>
-    db
-      .select({id, occurredAt, createdAt, scriptureRefs, terms: entryTerms.terms})
-      .from(entries)
-      .innerJoin(entryTerms, eq(entryTerms.entryId, id))
-      .where(and(isNull(entries.deletedAt), isAfterCursor))
-      .orderBy(occurredAt, createdAt, id)
-      .limit(PAGE_SIZE),
+    sql`(${entries.occurredAt}, ${entries.createdAt}, ${entries.id}) > (${cursor.occurredAt}, ${cursor.createdAt}, ${cursor.id})`;
+  // Drizzle's row mapping would take a tenth of the recompute.
+  const rows = await journal.database.read((db) =>
+    db.values<TermRow>(sql`
+      select ${entries.id}, ${entries.occurredAt}, ${entries.createdAt}, ${entries.scriptureRefs},
+        ${entryTerms.terms}
+      from ${entries} join ${entryTerms} on ${entryTerms.entryId} = ${entries.id}
+      where ${and(isNull(entries.deletedAt), isAfterCursor)}
+      order by ${entries.occurredAt}, ${entries.createdAt}, ${entries.id}
+      limit ${PAGE_SIZE}`),
   );
+  return rows.map(([id, occurredAt, createdAt, scriptureRefs, terms]) => ({
+    id,
+    occurredAt,
+    createdAt,
+    scriptureRefs: JSON.parse(scriptureRefs),
+    terms: JSON.parse(terms),
+  }));
 }
 
 export async function recomputeInsights(journal: Journal): Promise<void> {

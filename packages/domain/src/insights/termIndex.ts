@@ -47,18 +47,27 @@ export class TermIndex {
     this.entryWordCounts.push(terms.wordCount);
     this.wordCount += terms.wordCount;
 
-    for (const word of terms.singleWords) {
-      addOccurrence(this.wordForms.get(word) ?? this.addWordForm(word), entryIndex);
-    }
-    for (const word of terms.repeatedWords) {
-      const form = this.wordForms.get(word) ?? this.addWordForm(word);
-      addOccurrence(form, entryIndex);
-      form.term.repeatedEntryCount++;
-    }
-    for (const tag of terms.tags) {
-      addOccurrence(this.tagForms.get(tag) ?? this.addTagForm(tag), entryIndex);
-    }
+    this.addWords(terms.singleWords, entryIndex, 0);
+    this.addWords(terms.repeatedWords, entryIndex, 1);
+    for (const tag of terms.tags) this.addTag(tag, entryIndex);
     for (const passage of scriptureRefs) this.citations.push({entryIndex, passage});
+  }
+
+  /** Takes most of a recompute's time. An entry has one word per term, so none is a duplicate. */
+  private addWords(words: string[], entryIndex: number, repetitionCount: 0 | 1): void {
+    const {wordForms} = this;
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const form = wordForms.get(words[wordIndex]!) ?? this.addWordForm(words[wordIndex]!);
+      form.entryCount++;
+      form.term.entryIndexes.push(entryIndex);
+      form.term.repeatedEntryCount += repetitionCount;
+    }
+  }
+
+  private addTag(tag: string, entryIndex: number): void {
+    const form = this.tagForms.get(tag) ?? this.addTagForm(tag);
+    form.entryCount++;
+    if (form.term.entryIndexes.at(-1) !== entryIndex) form.term.entryIndexes.push(entryIndex);
   }
 
   private addWordForm(text: string): TermForm {
@@ -83,10 +92,4 @@ export class TermIndex {
     }
     return term;
   }
-}
-
-function addOccurrence(form: TermForm, entryIndex: number): void {
-  const {entryIndexes} = form.term;
-  form.entryCount++;
-  if (entryIndexes[entryIndexes.length - 1] !== entryIndex) entryIndexes.push(entryIndex);
 }

@@ -1,0 +1,1 @@
+export {TeamThemeScreen as default} from '@/features/insights/TeamThemeScreen';
