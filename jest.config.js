@@ -31,6 +31,8 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and Drizzle makes several per SQL fragment.
+      sandboxInjectedGlobals: ['Object', 'Array', 'Symbol'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: {'\\.m?[jt]sx?$': '<rootDir>/dev/testing/esbuildTransformer.js'},
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
