@@ -4,7 +4,7 @@ import type {ScriptureRef} from '@hitherto/domain/scripture/scriptureRef';
 import {millisecondsInDay} from 'date-fns/constants';
 import {createCollection} from '@/features/collections/collectionRepository';
 import {saveEntry} from '@/features/entries/entryRepository';
-import {addNote, addPrayer, changeStatus} from '@/features/followUps/followUpRepository';
+import {addPrayer, changeStatus} from '@/features/followUps/followUpRepository';
 import {getToday, type Journal} from '@/lib/journal';
 import sampleEntries from './sampleEntries.json';
 
@@ -55,8 +55,7 @@ async function seedEntry(
   for (const fraction of PRAYER_AGE_FRACTIONS)
     await addPrayer(getBackdatedJournal(journal, daysAgo * fraction), entryId);
   const journalAtOutcome = getBackdatedJournal(journal, daysAgo * OUTCOME_AGE_FRACTION);
-  await changeStatus(journalAtOutcome, entryId, sample.status as EntryStatus);
-  await addNote(journalAtOutcome, entryId, {text: outcome});
+  await changeStatus(journalAtOutcome, entryId, sample.status as EntryStatus, {text: outcome});
 }
 
 /** Adds two years of invented entries through the app's own repositories. */
