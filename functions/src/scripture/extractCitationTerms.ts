@@ -39,3 +39,10 @@ export function extractCitationTerms(index: VerseIndex, queryText: string): Quer
   );
   return [...distinctPassages.values()].map((passage) => createCitationTerm(index, passage));
 }
+
+/** Without this, "Isaiah 43:19" would also match the verses that name Isaiah. */
+export function removeCitations(queryText: string): string {
+  return queryText.replace(CITATION_PATTERN, (citation) =>
+    parseCitation(citation).length > 0 ? '\n' : citation,
+  );
+}

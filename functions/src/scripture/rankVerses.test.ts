@@ -37,6 +37,10 @@ test('ranks a verse that the text cites first', () => {
   expect(verse).toMatchObject({osisId: '2Kgs.6.16', matchedWords: ['2 Kings 6:16']});
 });
 
+test('does not match the book name of a citation as a word', () => {
+  expect(rankOsisIds('Isaiah 43:19')).toEqual(['Isa.43.19']);
+});
+
 test('does not take a time of day for a citation', () => {
   expect(rankOsisIds('Anxious about meeting Dan 3:15 pm')).not.toContain('Dan.3.15');
 });

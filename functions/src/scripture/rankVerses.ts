@@ -3,7 +3,7 @@ import {
   MAX_SUGGESTION_COUNT,
   type SuggestedVerse,
 } from '@hitherto/domain/scripture/suggestionContract';
-import {extractCitationTerms} from './extractCitationTerms';
+import {extractCitationTerms, removeCitations} from './extractCitationTerms';
 import {extractQueryTerms, type QueryTerm} from './extractQueryTerms';
 import type {VerseIndex} from './verseIndex';
 
@@ -72,7 +72,7 @@ function listMatchedWords(verseIndex: number, queryTerms: QueryTerm[]): string[]
 export function rankVerses(index: VerseIndex, queryText: string): SuggestedVerse[] {
   const queryTerms = [
     ...extractCitationTerms(index, queryText),
-    ...extractQueryTerms(index, queryText),
+    ...extractQueryTerms(index, removeCitations(queryText)),
   ];
   const scores = scoreVerses(index.verses.length, queryTerms);
   return selectTopVerses(index.verses, scores).map(({osisId, text, verseIndex}) => ({
