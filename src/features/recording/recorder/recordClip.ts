@@ -24,6 +24,9 @@ interface RecordingContext {
   session: RecordingSession;
 }
 
+// A recording whose editor was closed can still be saving when the next one starts.
+let activeRecordingCount = 0;
+
 async function storeResult(
   journal: Journal,
   recording: PendingRecording,
@@ -56,12 +59,14 @@ async function recordAndStore({
 
 /** Records until `session` stops, and adds the clip to the entry's draft. Never rejects. */
 export async function recordClip(context: RecordingContext): Promise<RecordingOutcome> {
+  activeRecordingCount += 1;
   try {
     return await recordAndStore(context);
   } catch {
     return {type: 'startFailed'};
   } finally {
+    activeRecordingCount -= 1;
     // Playing a clip sets this mode again, so a failure here changes nothing.
-    await setPlaybackMode().catch(() => undefined);
+    if (activeRecordingCount === 0) await setPlaybackMode().catch(() => undefined);
   }
 }
