@@ -138,8 +138,8 @@ export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> 
   try {
     return parseEntries(view, entryCount);
   } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-    throw new TransferError('damagedArchive', `directory ends before entryCount ${entryCount}`);
+    // A DataView throws when a damaged length points past its end.
+    throw new TransferError('damagedArchive', `directory is invalid: ${String(error)}`);
   }
 }
 
