@@ -11,6 +11,7 @@ export function convertToInt16(samples: Float32Array): Int16Array {
 
 export function mixToMono(channels: Float32Array[]): Float32Array {
   const [firstChannel = new Float32Array()] = channels;
+  if (channels.length === 1) return firstChannel;
   return firstChannel.map(
     (_, index) =>
       channels.reduce((sum, channel) => sum + (channel[index] ?? 0), 0) / channels.length,
