@@ -10,6 +10,8 @@ import {useIsAuthenticated, useStoredValue} from '@/context/journal';
 import {useIsOnline, useServices} from '@/context/services';
 import {useSession} from '@/context/session';
 import {useAction} from '@/context/useAction';
+import {BackupOverlay} from '@/features/backup/BackupOverlay';
+import {useCreateBackup} from '@/features/backup/useCreateBackup';
 import {openStoreSubscriptions} from '@/features/subscription/openStoreSubscriptions';
 import {storedIsDeletionRequested} from './accountDeletion';
 import {ConfirmDeletionSheet} from './ConfirmDeletionSheet';
@@ -34,9 +36,17 @@ function DeletionScope(): ReactElement {
 }
 
 function PreparationSteps(): ReactElement {
+  const backup = useCreateBackup();
   return (
     <>
       <ListGroup title="Before you go">
+        <ListRow
+          icon="archive"
+          color="fulfilled"
+          title="Save a backup"
+          subtitle="One file with everything, to keep or restore later."
+          onPress={backup.run}
+        />
         <ListRow
           icon="card"
           color="word"
@@ -45,6 +55,7 @@ function PreparationSteps(): ReactElement {
           onPress={openStoreSubscriptions}
         />
       </ListGroup>
+      <BackupOverlay backup={backup} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import {router} from 'expo-router';
 import type {ComponentProps, ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Card} from '@/components/ui/Card';
@@ -27,7 +28,8 @@ const CREDITS: ComponentProps<typeof ListRow>[] = [
   {
     icon: 'mic',
     title: 'PocketSphinx',
-    subtitle: 'Speech recognition, from Carnegie Mellon University. BSD license.',
+    subtitle:
+      'Speech recognition and word frequencies, from Carnegie Mellon University and Alpha Cephei. BSD license.',
   },
   {
     icon: 'text',
@@ -68,6 +70,11 @@ export function AboutScreen(): ReactElement {
           {CREDITS.map((credit) => (
             <ListRow key={credit.title} {...credit} />
           ))}
+          <ListRow
+            icon="ribbon"
+            title="License notices"
+            onPress={() => router.navigate('/licenses')}
+          />
         </ListGroup>
       </ScreenScrollView>
     </Screen>

@@ -5,6 +5,7 @@ import {
   MAX_CLIP_DURATION_SEC,
   MAX_DAILY_TRANSCRIPTION_SEC,
 } from '@hitherto/domain/recording/limits';
+import {MAX_SUGGESTION_COUNT} from '@hitherto/domain/scripture/suggestionContract';
 import {MAX_TEAM_MEMBER_COUNT} from '@hitherto/domain/teams/limits';
 import {secondsInHour, secondsInMinute} from 'date-fns/constants';
 import type {IconName} from '@/components/ui/Icon';
@@ -52,7 +53,7 @@ const PREMIUM_BENEFITS: PremiumBenefit[] = [
     color: 'scripture',
     headline: 'Find verses for this entry',
     title: 'Scripture suggestions',
-    description: 'Up to 5 verses that match an entry’s words.',
+    description: `Up to ${MAX_SUGGESTION_COUNT} verses that match an entry’s words.`,
   },
   {
     feature: 'teams',

@@ -9,6 +9,7 @@ import {useServices} from '@/context/services';
 import {spacing} from '@/styles/tokens';
 import {SUPPORT_EMAIL, SupportRow} from '../SupportRow';
 import type {LegalSection} from './legalSection';
+import licenseNotices from './licenseNotices.json';
 import {getPrivacyPolicy} from './privacyPolicy';
 import {TERMS_OF_USE} from './termsOfUse';
 
@@ -21,7 +22,7 @@ interface LegalScreenProps {
 function LegalScreen({icon, title, sections}: LegalScreenProps): ReactElement {
   return (
     <Screen>
-      <ScreenHeader navigation="back" icon={icon} overline="In plain words" title={title} />
+      <ScreenHeader navigation="back" icon={icon} title={title} />
       <ScreenScrollView>
         {sections.map(({heading, paragraphs}) => (
           <Column key={heading} gap="sm" style={{paddingVertical: spacing.xs}}>
@@ -52,4 +53,8 @@ export function PrivacyPolicyScreen(): ReactElement {
 
 export function TermsScreen(): ReactElement {
   return <LegalScreen icon="document-text" title="Terms of use" sections={TERMS_OF_USE} />;
+}
+
+export function LicensesScreen(): ReactElement {
+  return <LegalScreen icon="ribbon" title="License notices" sections={licenseNotices} />;
 }

@@ -25,7 +25,7 @@ export function getPrivacyPolicy(hasMediaStore: boolean): LegalSection[] {
     {
       heading: 'What you share with a team',
       paragraphs: [
-        'Nothing is shared until you choose it. Sharing puts a copy of the entry’s title, kind, date, status, text, tags and scripture references on our server, with any follow-ups that you share. Photos and recordings are never shared.',
+        'Nothing is shared until you choose it. Sharing puts a copy of the entry’s title, kind, date, status, text and scripture references on our server, with any tags and follow-ups that you include. Photos and recordings are never shared.',
         'The whole team can read that copy, or only its leaders if you choose. Members also see your name, comments and prayers, but not your email address. Leaders see what you report. Team themes are worked out from entries shared with the whole team.',
         'Shared entries are encrypted in transit and in storage, but not end to end. They can reveal your religious beliefs, so share only what you want your team to know. Unsharing, deleting the entry or leaving the team removes the copy.',
       ],
