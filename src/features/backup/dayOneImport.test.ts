@@ -53,6 +53,15 @@ test('takes the title from the first line and keeps the dates and tags', async (
   ]);
 });
 
+test.each(['2021-05-04 06:30:00Z', '2021-05-04T07:30:00+0100'])(
+  'reads the creation date %s',
+  async (creationDate) => {
+    const {entries} = await importEntries([{creationDate}]);
+
+    expect(entries).toMatchObject([{createdAt: Date.parse('2021-05-04T06:30:00Z')}]);
+  },
+);
+
 test('March 29 in Los Angeles stays March 29 after two saves', async () => {
   const {entries} = await importEntries([
     {creationDate: '2020-03-30T05:00:00Z', timeZone: 'America/Los_Angeles'},

@@ -7,7 +7,11 @@ function createDetailSchema<Schema extends z.ZodType>(
   return schema.optional().catch(undefined);
 }
 
-const instantSchema = z.iso.datetime({offset: true});
+// Converters that write this format also use a space for the `T`, and an offset such as `+0100`.
+const instantSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({offset: true}));
 const tokenSchema = z.string().regex(/^[\w-]{1,40}$/);
 
 const attachmentSchema = z
