@@ -5,7 +5,6 @@ import {
   fillField,
   getText,
   openDevTools,
-  openTab,
   pressButton,
   signInAsNewAccount,
 } from './support/actions';
@@ -62,9 +61,9 @@ test('the prompt, fulfillment and the timeline', async ({page}) => {
   await chooseOption(page, 'Fulfilled');
   await captureScreen(page, 'fulfillment-outcome');
   await pressButton(page, 'Mark fulfilled');
+  await expect(getText(page, /of waiting$/)).toBeVisible();
   await captureScreen(page, 'fulfillment-celebration');
   await pressButton(page, 'Amen');
-  await openTab(page, 'Home');
   await captureScreen(page, 'remembrance-card-done');
 
   await pressButton(page, /^Testimonies/);

@@ -7,6 +7,7 @@ import {Button} from '@/components/ui/Button';
 import {HeaderGradient} from '@/components/ui/HeaderGradient';
 import {Column} from '@/components/ui/Layout';
 import {Overlay} from '@/components/ui/Overlay';
+import {useTheme} from '@/context/theme';
 import type {Entry} from '@/lib/database/schema/journal';
 import {radii, spacing} from '@/styles/tokens';
 import {AccentEmblem} from './AccentEmblem';
@@ -25,6 +26,7 @@ export function FulfillmentCelebration({
   fulfilledAt,
   onClose,
 }: FulfillmentCelebrationProps): ReactElement {
+  const {colors} = useTheme();
   const elapsedTime = formatElapsedTime(entry.occurredAt, fulfilledAt);
   const scale = useSharedValue(0.3);
   const emblemStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
@@ -33,7 +35,7 @@ export function FulfillmentCelebration({
   return (
     <Overlay label="Fulfilled" onClose={onClose}>
       <View style={styles.container}>
-        <HeaderGradient style={styles.card}>
+        <HeaderGradient style={[styles.card, {borderColor: colors.headerFill}]}>
           <ScrollView contentContainerStyle={styles.content}>
             <Animated.View style={emblemStyle}>
               <AccentEmblem icon="sparkles" size={112} />
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     maxHeight: '90%',
+    borderWidth: 1,
     borderRadius: radii.featured,
   },
   content: {alignItems: 'center', gap: spacing.md, padding: spacing.xl},

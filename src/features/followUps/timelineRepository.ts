@@ -38,36 +38,33 @@ function matchPrayers(entryId: string): SQL | undefined {
   return and(eq(followUps.entryId, entryId), eq(followUps.kind, 'prayed'));
 }
 
-/** Counts the prayers of each range from the index alone. A range with none has no map entry. */
-async function selectPrayerRuns(
+/** Summarizes the prayers of each range from the index alone. The dates of an empty range are null. */
+function selectPrayerSummaries(
   db: Queries,
   entryId: string,
   ranges: SortKeyRange[],
-): Promise<Map<number, Pick<PrayerRun, 'prayerCount' | 'firstDate' | 'lastDate'>>> {
+): Promise<[prayerCount: number, firstDate: CalendarDate | null, lastDate: CalendarDate | null][]> {
   const bounds = ranges.map(({start, end}) => [
     start.occurredAt,
     start.createdAt,
     end.occurredAt,
     end.createdAt,
   ]);
-  const rows = await db.values<[number, number, CalendarDate, CalendarDate]>(sql`
+  const prayersInRange = sql`
+    from follow_ups where entry_id = ${entryId} and kind = 'prayed'
+      and (occurred_at, created_at) >= (start_date, start_time)
+      and (occurred_at, created_at) < (end_date, end_time)`;
+  // Materializing parses each bound once, not once per prayer. Each date is one index seek.
+  return db.values(sql`
     with bounds as materialized (
       select key, value ->> 0 as start_date, value ->> 1 as start_time,
         value ->> 2 as end_date, value ->> 3 as end_time
       from json_each(${JSON.stringify(bounds)})
     )
-    select key, count(*), min(occurred_at), max(occurred_at)
-    from bounds cross join follow_ups
-    where entry_id = ${entryId} and kind = 'prayed'
-      and (occurred_at, created_at) >= (start_date, start_time)
-      and (occurred_at, created_at) < (end_date, end_time)
-    group by key`);
-  return new Map(
-    rows.map(([rangeIndex, prayerCount, firstDate, lastDate]) => [
-      rangeIndex,
-      {prayerCount, firstDate, lastDate},
-    ]),
-  );
+    select (select count(*) ${prayersInRange}),
+      (select occurred_at ${prayersInRange} order by occurred_at limit 1),
+      (select occurred_at ${prayersInRange} order by occurred_at desc limit 1)
+    from bounds order by key`);
 }
 
 /** Loads the newest `eventLimit` notes and status changes, and the prayer runs around them. */
@@ -88,13 +85,16 @@ export function loadTimeline(
     // Range N holds what is newer than event N and older than event N - 1.
     const starts = hasMore ? events : [...events, MIN_SORT_KEY];
     const ranges = starts.map((start, index) => ({start, end: events[index - 1] ?? MAX_SORT_KEY}));
-    const runs = await selectPrayerRuns(db, entryId, ranges);
+    const summaries = await selectPrayerSummaries(db, entryId, ranges);
 
     const items: Timeline['items'] = [];
     ranges.forEach((range, index) => {
-      const run = runs.get(index);
+      const [prayerCount = 0, firstDate, lastDate] = summaries[index] ?? [];
       const event = events[index];
-      if (run) items.push({kind: 'prayer_run', id: `after/${event?.id ?? entryId}`, range, ...run});
+      if (firstDate && lastDate) {
+        const id = `after/${event?.id ?? entryId}`;
+        items.push({kind: 'prayer_run', id, range, prayerCount, firstDate, lastDate});
+      }
       if (event && index < eventLimit) items.push(event);
     });
     return {items, hasMore};

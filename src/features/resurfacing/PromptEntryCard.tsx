@@ -1,4 +1,4 @@
-import type {CalendarDate} from '@hitherto/domain/dates/calendarDate';
+import {addCalendarDays, type CalendarDate} from '@hitherto/domain/dates/calendarDate';
 import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
@@ -13,14 +13,16 @@ import {getPrayerHistory, type PrayerHistory} from '@/features/followUps/timelin
 import {ImageGrid} from '@/features/media/ImageGrid';
 import {useMedia} from '@/features/media/useMedia';
 import {EntryClips} from '@/features/recording/EntryClips';
-import {ScriptureCards} from '@/features/scripture/ScriptureCards';
 import {type Entry, followUps} from '@/lib/database/schema/journal';
 import {formatShortDate} from '@/lib/formatting';
 import {MIN_TOUCH_SIZE, spacing} from '@/styles/tokens';
 
 function formatPrayerHistory({prayerCount, lastDate}: PrayerHistory, today: CalendarDate): string {
   if (lastDate === null) return 'No prayers noted yet';
-  return `${formatPrayerCount(prayerCount)} · last: ${formatShortDate(lastDate, today)}`;
+  const dateText = formatShortDate(lastDate, today);
+  const isRelative = lastDate >= addCalendarDays(today, -1);
+  const lastText = isRelative ? dateText.toLowerCase() : `last on ${dateText}`;
+  return `${formatPrayerCount(prayerCount)} · ${lastText}`;
 }
 
 function PrayerHistoryLink({entryId}: {entryId: string}): ReactElement {
@@ -61,7 +63,6 @@ export function PromptEntryCard({entry}: {entry: Entry}): ReactElement {
       {entry.body !== '' && <AppText variant="entryBody">{entry.body}</AppText>}
       <EntryClips entryId={entry.id} />
       <ImageGrid images={images} />
-      <ScriptureCards scriptureRefs={entry.scriptureRefs} />
       <Divider />
       <PrayerHistoryLink entryId={entry.id} />
     </Card>

@@ -20,7 +20,9 @@ interface PromptLayoutProps {
   /** At the top, opposite Close. */
   actions?: ReactNode;
   footer?: ReactNode;
-  children: ReactNode;
+  /** Replaces `children` with one centered sentence. */
+  message?: string;
+  children?: ReactNode;
 }
 
 export function PromptLayout({
@@ -29,10 +31,11 @@ export function PromptLayout({
   title,
   actions,
   footer,
+  message,
   children,
 }: PromptLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && !message;
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
 
   return (
@@ -42,15 +45,17 @@ export function PromptLayout({
         <HeaderButton label="Close" icon="close" onPress={navigateBack} />
         <Row gap="none">{actions}</Row>
       </Row>
-      <ScrollView contentContainerStyle={[contentColumn, styles.content]}>
+      <ScrollView
+        contentContainerStyle={[contentColumn, styles.content, message ? styles.centered : null]}
+      >
         <Column gap="sm" style={styles.heading}>
-          {!isShort && <AccentEmblem icon={icon} size={84} />}
+          {!isCompact && <AccentEmblem icon={icon} size={84} />}
           <AppText variant="label" color="accent" isCentered>
             {overline}
           </AppText>
           <AppText
             role="heading"
-            variant={isShort ? 'entryTitle' : 'screenTitle'}
+            variant={isCompact ? 'entryTitle' : 'screenTitle'}
             color="onHeader"
             maxFontSizeMultiplier={1.3}
             isCentered
@@ -58,7 +63,13 @@ export function PromptLayout({
             {title}
           </AppText>
         </Column>
-        {children}
+        {message ? (
+          <AppText color="onHeaderSecondary" isCentered>
+            {message}
+          </AppText>
+        ) : (
+          children
+        )}
       </ScrollView>
       <Column style={[contentColumn, styles.footer]}>{footer}</Column>
     </HeaderGradient>
@@ -68,6 +79,7 @@ export function PromptLayout({
 const styles = StyleSheet.create({
   topBar: {paddingHorizontal: spacing.sm},
   content: {gap: spacing.lg, paddingBottom: spacing.sm},
+  centered: {flexGrow: 1, justifyContent: 'center'},
   heading: {alignItems: 'center'},
   footer: {paddingTop: spacing.md},
 });

@@ -32,7 +32,7 @@ function PermissionRow(): ReactElement {
       icon="notifications-off"
       color="word"
       title={isBlocked ? 'Allow in phone settings' : 'Allow notifications'}
-      subtitle="Notifications are off, so reminders can’t reach you. Entries still come back on Home."
+      subtitle="Reminders can’t reach you while notifications are off"
       onPress={allow.run}
     />
   );

@@ -10,6 +10,7 @@ import {useAction} from '@/context/useAction';
 import {formatTimeAgo} from '@/features/followUps/followUpFormatting';
 import {FollowUpSheet} from '@/features/followUps/FollowUpSheet';
 import {StatusSheets} from '@/features/followUps/StatusSheets';
+import {ScriptureCards} from '@/features/scripture/ScriptureCards';
 import type {Entry} from '@/lib/database/schema/journal';
 import {playSuccessHaptic} from '@/lib/device/haptics';
 import {PromptEntryCard} from './PromptEntryCard';
@@ -101,6 +102,7 @@ export function ResurfacingPrompt({
       }
     >
       <PromptEntryCard entry={entry} />
+      <ScriptureCards scriptureRefs={entry.scriptureRefs} />
       {openOverlay === 'note' && (
         <FollowUpSheet
           entry={entry}

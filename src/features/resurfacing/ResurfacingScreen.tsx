@@ -1,6 +1,5 @@
 import {useFocusEffect} from 'expo-router';
 import {type ReactElement, useCallback, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {SkeletonCards} from '@/components/ui/Skeleton';
 import {useJournal, useToday} from '@/context/journal';
@@ -13,14 +12,6 @@ import {drawNextEntry, type IdleResurfacing} from './resurfacingRepository';
 import {getIdleMessage, getIdleTitle, hasEligibleEntry} from './resurfacingTexts';
 import {useResurfacing} from './useResurfacing';
 
-function PromptMessage({children}: {children: string}): ReactElement {
-  return (
-    <AppText color="onHeaderSecondary" isCentered>
-      {children}
-    </AppText>
-  );
-}
-
 function IdlePrompt({resurfacing}: {resurfacing: IdleResurfacing}): ReactElement {
   const journal = useJournal();
   const today = useToday();
@@ -30,6 +21,7 @@ function IdlePrompt({resurfacing}: {resurfacing: IdleResurfacing}): ReactElement
     <PromptLayout
       icon={resurfacing.isAnswered ? 'checkmark' : 'hourglass'}
       title={getIdleTitle(resurfacing)}
+      message={getIdleMessage(resurfacing, today)}
       footer={
         <>
           {hasEligibleEntry(resurfacing, today) && (
@@ -38,9 +30,7 @@ function IdlePrompt({resurfacing}: {resurfacing: IdleResurfacing}): ReactElement
           <Button label="Back to my journal" variant="header" onPress={navigateBack} />
         </>
       }
-    >
-      <PromptMessage>{getIdleMessage(resurfacing, today)}</PromptMessage>
-    </PromptLayout>
+    />
   );
 }
 
@@ -68,10 +58,9 @@ export function ResurfacingScreen(): ReactElement {
       <PromptLayout
         icon="alert-circle"
         title="This didn’t load"
+        message="Nothing has been lost. Please try again."
         footer={<Button label="Retry" icon="refresh" variant="accent" onPress={refetch} />}
-      >
-        <PromptMessage>Nothing has been lost. Please try again.</PromptMessage>
-      </PromptLayout>
+      />
     );
   }
   return (

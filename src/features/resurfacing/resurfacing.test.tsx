@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {addDays, subDays} from 'date-fns';
+import {router} from 'expo-router';
 import {getEntry} from '@/features/entries/entryRepository';
 import {addNote, addPrayer, listFollowUps} from '@/features/followUps/followUpRepository';
 import {
@@ -39,6 +40,10 @@ function waitForTriggers({notifications}, expectedTriggers) {
   );
 }
 
+function waitForTextRemoval(text) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
 describe('the prompt', () => {
   test('opens from a reminder on a cold start, and Prayed adds a follow-up', async () => {
     const {getJournal} = await launchWithOldDream('/', (_journal, {notifications}) =>
@@ -55,8 +60,9 @@ describe('the prompt', () => {
     const {services} = await launchWithOldDream('/', (_journal, {notifications}) =>
       notifications.simulateTap(),
     );
+    await screen.findByText(DREAM_QUESTION);
     await pressControl('Close');
-    expect(screen.queryByText(DREAM_QUESTION)).toBeNull();
+    await waitForTextRemoval(DREAM_QUESTION);
     await act(async () => services.notifications.simulateTap());
 
     expect(await screen.findByText(DREAM_QUESTION)).toBeVisible();
@@ -126,6 +132,19 @@ describe('an entry’s screen', () => {
     expect(await screen.findByText('Prayed 2 times')).toBeVisible();
   });
 
+  test('keeps showing a deleted entry until the screen has closed', async () => {
+    await launchWithOldDream('/');
+    await pressControl(/^The river, Dream/);
+    await pressControl('More actions');
+    await pressControl('Delete entry');
+    // Stands for the closing animation, during which the screen is still mounted.
+    jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
+    await pressControl('Delete');
+    await screen.findByText(/Your journal is empty/, {includeHiddenElements: true});
+
+    expect(screen.getByText('The story so far')).toBeVisible();
+  });
+
   test('undoes "Don’t bring this back"', async () => {
     const {getJournal} = await launchWithOldDream(ENTRY_URL);
     await pressControl('More actions');
@@ -133,7 +152,7 @@ describe('an entry’s screen', () => {
     await screen.findByText('Won’t come back');
     await pressControl('Undo');
 
-    await waitFor(() => expect(screen.queryByText('Won’t come back')).toBeNull());
+    await waitForTextRemoval('Won’t come back');
     expect((await getEntry(getJournal(), ENTRY_ID)).isResurfacingDisabled).toBe(false);
   });
 
@@ -197,6 +216,6 @@ describe('reminders', () => {
     await changeAppState('active');
 
     await waitForTriggers(services, [{type: 'weekly'}]);
-    expect(screen.queryByText('Allow in phone settings')).toBeNull();
+    await waitForTextRemoval('Allow in phone settings');
   });
 });

@@ -2,6 +2,8 @@ import {addDays} from 'date-fns';
 import {deleteEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry} from '@/features/entries/entryRepository';
 import {listFollowUps} from '@/features/followUps/followUpRepository';
+import {openDatabase} from '@/lib/database/database';
+import {getDatabaseFileName} from '@/lib/journal';
 import {
   createJournalServices,
   createTestEntry,
@@ -100,6 +102,16 @@ describe('the daily pick', () => {
     await deleteEntry(journal, await getPickedId());
 
     expect((await loadResurfacing(journal)).entry.kind).toBe('dream');
+  });
+
+  test('reads the body of no entry but the one that it returns', async () => {
+    await createEligibleEntries(5, {body: 'Body text'});
+    const driver = await services.sqlite.openDriver(getDatabaseFileName(journal.uid));
+    const query = jest.spyOn(driver, 'query');
+    await loadResurfacing({...journal, database: await openDatabase(driver)});
+
+    const results = await Promise.all(query.mock.results.map(({value}) => value));
+    expect(JSON.stringify(results).match(/Body text/g)).toHaveLength(1);
   });
 
   test('changes nothing on the entry until it is answered', async () => {
