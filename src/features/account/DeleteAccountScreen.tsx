@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice, OfflineNotice} from '@/components/ui/Notice';
-import {Screen, ScreenFooter, ScreenScrollView} from '@/components/ui/Screen';
+import {Screen, ScreenScrollView} from '@/components/ui/Screen';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {ListGroup} from '@/components/ui/Section';
 import {useIsAuthenticated, useStoredValue} from '@/context/journal';
@@ -104,10 +104,9 @@ export function DeleteAccountScreen(): ReactElement {
         {isDeletionRequested && !confirmingUser && <InterruptedDeletionCard />}
         <DeletionScope />
         <PreparationSteps />
-      </ScreenScrollView>
-      <ScreenFooter>
+        {/* Not pinned, so that a small phone shows the backup and billing rows first. */}
         <DeletionAction onStart={setConfirmingUser} />
-      </ScreenFooter>
+      </ScreenScrollView>
       {confirmingUser && (
         <ConfirmDeletionSheet user={confirmingUser} onClose={() => setConfirmingUser(null)} />
       )}

@@ -34,7 +34,7 @@ function PaywallHeading({benefit}: {benefit: PremiumBenefit | undefined}): React
   return (
     <Column gap="sm" style={styles.heading}>
       <IconTile
-        icon={isPremium ? 'checkmark' : (benefit?.icon ?? 'star')}
+        icon={isPremium ? 'checkmark-circle' : (benefit?.icon ?? 'star')}
         color="accent"
         size={64}
         isRound
@@ -68,7 +68,7 @@ function LegalLinks(): ReactElement {
   return (
     <Column gap="none">
       <AppText variant="detail" color="onHeaderSecondary" isCentered>
-        If Premium ends, you keep every entry, recording and team.
+        If Premium ends, your journal and teams stay.
       </AppText>
       <Row gap="none" isWrapping style={styles.links}>
         <Button

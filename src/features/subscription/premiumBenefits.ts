@@ -29,7 +29,7 @@ const PREMIUM_BENEFITS: PremiumBenefit[] = [
     color: 'needsPrayer',
     headline: 'Keep recording',
     title: 'Unlimited recordings',
-    description: `Up to ${MAX_CLIP_DURATION_SEC / secondsInMinute} minutes each. The free plan has ${FREE_CLIP_COUNT}, of up to ${FREE_CLIP_DURATION_SEC / secondsInMinute} minutes.`,
+    description: `Up to ${MAX_CLIP_DURATION_SEC / secondsInMinute} minutes each. The free plan keeps ${FREE_CLIP_COUNT} recordings of up to ${FREE_CLIP_DURATION_SEC / secondsInMinute} minutes.`,
   },
   {
     feature: 'transcription',
@@ -37,7 +37,7 @@ const PREMIUM_BENEFITS: PremiumBenefit[] = [
     color: 'vision',
     headline: 'Turn your voice into text',
     title: 'Voice to text',
-    description: `A first draft to edit, from up to ${MAX_DAILY_TRANSCRIPTION_SEC / secondsInHour} hours of English a day.`,
+    description: `Your recording becomes a draft to edit. English, up to ${MAX_DAILY_TRANSCRIPTION_SEC / secondsInHour} hours a day.`,
   },
   {
     feature: 'insights',
@@ -45,7 +45,7 @@ const PREMIUM_BENEFITS: PremiumBenefit[] = [
     color: 'dream',
     headline: 'See what keeps coming back',
     title: 'Patterns in your journal',
-    description: `Recurring themes, seasons and words, from ${MIN_PATTERN_ENTRY_COUNT} entries on.`,
+    description: `Recurring themes, seasons and words, once you have ${MIN_PATTERN_ENTRY_COUNT} entries.`,
   },
   {
     feature: 'suggestions',
