@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
-import {BadgeButton} from '@/components/ui/Badge';
+import {Badge, BadgeButton} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
 import {useJournal} from '@/context/journal';
@@ -66,7 +66,8 @@ export function TranscriptButton({clip}: {clip: MediaItem}): ReactElement | null
       </>
     );
   }
-  if (isRunning || !clip.uri) return null;
+  if (isRunning) return <Badge text="Transcribing" icon="text" />;
+  if (!clip.uri) return null;
   return (
     <BadgeButton
       label="Transcribe"

@@ -19,9 +19,7 @@ function Progress({clip, fraction}: {clip: Media; fraction: number | null}): Rea
       <Row>
         <Column gap="none" isFlexible>
           <AppText variant="detailStrong">
-            {fraction === null
-              ? 'Sending your recording…'
-              : `Transcribing… ${Math.round(fraction * 100)}%`}
+            {fraction === null ? 'Sending your recording…' : `${Math.round(fraction * 100)}% done`}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             Keep Hitherto open. You can go on writing.

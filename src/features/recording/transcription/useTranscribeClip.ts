@@ -4,6 +4,7 @@ import {showToast} from '@/context/toast';
 import {usePremiumGate} from '@/features/subscription/usePremiumGate';
 import type {Media} from '@/lib/database/schema/journal';
 import {createTranscriptionClient} from './transcriptionClient';
+import {FAILURE_TEXTS} from './transcriptionFailures';
 import {transcribeClip} from './transcriptionJobs';
 
 /** Returns a function that starts a transcription, or opens the Paywall. */
@@ -18,8 +19,10 @@ export function useTranscribeClip(): (clip: Media) => void {
       {journal, isOnline: connectivity.isOnline, requestTranscript},
       clip,
     );
-    // The user may have moved to another screen by now.
+    // The clip's card may be scrolled out of view, or on another screen by now.
     if (result?.status === 'added') showToast({message: 'Your transcript is ready'});
+    if (result?.status === 'failed')
+      showToast({message: FAILURE_TEXTS[result.failure].title, tone: 'error'});
   }
 
   return (clip) => runWithPremium('transcription', () => void transcribeAndNotify(clip));
