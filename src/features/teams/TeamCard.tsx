@@ -30,7 +30,7 @@ export function TeamCard({team}: {team: Team}): ReactElement {
             {team.name}
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            {isTeamLeader(team, uid) ? `${memberCount} · You lead` : memberCount}
+            {isTeamLeader(team, uid) ? `${memberCount} · Leader` : memberCount}
           </AppText>
         </Column>
         {hasUnread ? (

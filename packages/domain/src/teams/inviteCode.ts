@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const INVITE_CODE_LENGTH = 8;
+const INVITE_CODE_LENGTH = 8;
 
 /** Leaves out the look-alikes 0 and O, 1, I and L, 2 and Z, 5 and S, 8 and B, U and V. */
 export const INVITE_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';

@@ -7,6 +7,8 @@ import {getTint} from '@/styles/colors';
 
 const AVATAR_COLORS = ['vision', 'word', 'dream', 'scripture', 'needsPrayer', 'primary'] as const;
 const AVATAR_SIZE = 36;
+// With large text, `trailing` wraps below the name instead of squeezing it.
+const MIN_NAME_WIDTH = 72;
 
 function Avatar({name}: {name: string}): ReactElement {
   const {colors} = useTheme();
@@ -31,9 +33,9 @@ interface BylineProps {
 /** A person's initial and name, with one line of detail. */
 export function Byline({name, detail, trailing}: BylineProps): ReactElement {
   return (
-    <Row>
+    <Row isWrapping>
       <Avatar name={name} />
-      <Column gap="none" isFlexible>
+      <Column gap="none" isFlexible style={{minWidth: MIN_NAME_WIDTH}}>
         <AppText variant="detailStrong" numberOfLines={1}>
           {name}
         </AppText>

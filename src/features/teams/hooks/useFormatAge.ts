@@ -7,12 +7,15 @@ import {formatCount, formatShortDate} from '@/lib/formatting';
 export function useFormatAge(): (instant: number) => string {
   const {clock} = useJournal();
   const today = useToday();
-  return (instant) => {
+
+  function formatAge(instant: number): string {
     const ageMs = clock.getTime() - instant;
     if (ageMs < millisecondsInMinute) return 'Just now';
     if (ageMs < millisecondsInHour) return `${Math.floor(ageMs / millisecondsInMinute)} min ago`;
     const date = toCalendarDate(instant);
     if (date !== today) return formatShortDate(date, today);
     return `${formatCount(Math.floor(ageMs / millisecondsInHour), 'hour')} ago`;
-  };
+  }
+  // No-break spaces keep the age on one line in a narrow byline.
+  return (instant) => formatAge(instant).replaceAll(' ', '\u00a0');
 }

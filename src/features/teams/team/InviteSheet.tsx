@@ -81,8 +81,8 @@ export function InviteSheet({team, onClose}: {team: Team; onClose: () => void}):
   return (
     <Sheet title="Invite people" onClose={onClose}>
       <AppText color="textSecondary">
-        Anyone with this code can join and read what the team has shared. {team.memberIds.length} of{' '}
-        {MAX_TEAM_MEMBER_COUNT} places are taken.
+        Anyone with this code can join and read what the team has shared. A team holds up to{' '}
+        {MAX_TEAM_MEMBER_COUNT} people.
       </AppText>
       <ListenerContent result={invite} offlineMessage="The code will load when you reconnect.">
         {(data) =>
