@@ -66,13 +66,14 @@ async function createProjectDirectory(
   return directory;
 }
 
-/** Child processes and the Admin SDK find the emulators through these variables. */
-function exportEmulatorEnvironment(ports: EmulatorPorts): void {
+/** The settings that the Admin SDK and child processes, such as Metro, read. */
+function exportDevEnvironment(ports: EmulatorPorts): void {
   Object.assign(process.env, {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
     METADATA_SERVER_DETECTION: 'none',
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
     EXPO_PUBLIC_EMULATOR_PORTS: JSON.stringify(ports),
   });
 }
@@ -137,7 +138,7 @@ export async function runWithEmulators<Result>(
 
   const {name, host = LOOPBACK_HOST, isPersistent = false} = options;
   const ports = options.ports ?? (await findFreePorts());
-  exportEmulatorEnvironment(ports);
+  exportDevEnvironment(ports);
   const directory = await createProjectDirectory(name, host, ports);
 
   const interruption = new Promise<never>((_resolve, reject) => {

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {router} from 'expo-router';
 import {signOut} from 'firebase/auth';
 import {randomUUID} from 'node:crypto';
 import {saveDraft} from '@/features/editor/draftRepository';
@@ -120,4 +121,13 @@ test('opens a link after sign-in', async () => {
   launchApp(undefined, '/collections');
   await submitSignIn(email);
   expect(await screen.findByText('No collections yet')).toBeVisible();
+});
+
+test('opens a link that arrives while Sign-in is showing', async () => {
+  const {email} = await createTestAccount();
+  launchApp();
+  await screen.findByText('Welcome');
+  await act(async () => router.navigate('/calendar'));
+  await submitSignIn(email);
+  expect(await screen.findByRole('button', {name: 'Previous month'})).toBeVisible();
 });
