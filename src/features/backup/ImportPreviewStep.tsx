@@ -55,8 +55,8 @@ function FileContents({plan, knownEntryCount}: ImportPreview): ReactElement {
         {
           icon: 'checkmark-done',
           count: knownEntryCount,
-          nouns: ['is already here', 'are already here'],
-          subtitle: 'No entry is added twice.',
+          nouns: ['entry is already here', 'entries are already here'],
+          subtitle: 'Nothing is added twice.',
         },
       ]}
     />

@@ -19,7 +19,15 @@ export function ImportReportStep({report}: {report: ImportReport}): ReactElement
   return (
     <>
       <ScreenScrollView>
-        <EmptyState icon="checkmark" title={getHeadline(report)} />
+        <EmptyState
+          icon="checkmark"
+          title={getHeadline(report)}
+          message={
+            report.skippedItems.length > 0
+              ? 'Not everything could come in. See the list below.'
+              : undefined
+          }
+        />
         <CountList
           title="Summary"
           rows={[

@@ -1,3 +1,4 @@
+import {useKeepAwake} from 'expo-keep-awake';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -10,6 +11,12 @@ import type {Transfer} from './useTransfer';
 interface TransferSheetProps {
   title: string;
   transfer: Transfer;
+}
+
+/** The system suspends the app, and with it the transfer, when the screen locks. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
+  return null;
 }
 
 /** Open while the transfer runs. Only its button cancels: a stray tap must not undo minutes of work. */
@@ -25,6 +32,7 @@ export function TransferSheet({title, transfer}: TransferSheetProps): ReactEleme
       onClose={() => undefined}
       footer={<Button label="Cancel" variant="neutral" onPress={cancel} />}
     >
+      <KeepAwake />
       <AppText role="heading" variant="sectionTitle">
         {title}
       </AppText>

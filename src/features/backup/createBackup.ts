@@ -17,7 +17,7 @@ import {withOpenFile} from './withOpenFile';
 
 const JSON_CHUNK_LENGTH = 64 * 1024;
 
-export interface ExportedFile {
+interface ExportedFile {
   uri: string;
   name: string;
   mimeType: string;

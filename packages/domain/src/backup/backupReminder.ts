@@ -1,8 +1,8 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import type {JournalContent} from './backupFormat';
 
-export const REMINDER_ENTRY_COUNT = 10;
-export const REMINDER_SNOOZE_DAYS = 30;
+const REMINDER_ENTRY_COUNT = 10;
+const REMINDER_SNOOZE_DAYS = 30;
 
 export interface LastBackup {
   backedUpAt: number;

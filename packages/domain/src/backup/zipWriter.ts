@@ -1,8 +1,9 @@
-import {Zip, ZipPassThrough} from 'fflate';
+import {buf as computeCrc} from 'crc-32';
+import {Zip, type ZipInputFile} from 'fflate';
 
 export type WriteBytes = (bytes: Uint8Array) => void;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Adds one file, whose bytes `produce` writes. Await it before adding the next. */
   addFile(path: string, produce: (write: WriteBytes) => Promise<void>): Promise<void>;
   finish(): void;
@@ -17,10 +18,15 @@ export function createZipWriter(writeOutput: WriteBytes): ZipWriter {
 
   return {
     async addFile(path, produce) {
-      const file = new ZipPassThrough(path);
+      // The checksum is most of a backup's time, and ZipPassThrough's is half as fast without a JIT.
+      const file: ZipInputFile = {filename: path, compression: 0, size: 0, crc: 0};
       zip.add(file);
-      await produce((bytes) => file.push(bytes));
-      file.push(new Uint8Array(), true);
+      await produce((bytes) => {
+        file.size += bytes.length;
+        file.crc = computeCrc(bytes, file.crc);
+        file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, false);
+      });
+      file.ondata?.(null, new Uint8Array(), true);
     },
     finish: () => zip.end(),
   };
