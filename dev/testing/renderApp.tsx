@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderRouter} from 'expo-router/testing-library';
-import {AppState, type AppStateStatus} from 'react-native';
+import {AppState, type AppStateStatus, Platform} from 'react-native';
 import {useSession} from '@/context/session';
 import {hideToast} from '@/context/toast';
 import {signInWithPassword} from '@/features/auth/authService';
@@ -115,6 +115,11 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 
 export function chooseOption(name: string): Promise<void> {
   return pressControl(name, 'radio');
+}
+
+/** The tab bar's items are buttons on iOS, where VoiceOver has no tab role. */
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

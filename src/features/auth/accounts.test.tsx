@@ -4,7 +4,14 @@ import {signOut} from 'firebase/auth';
 import {randomUUID} from 'node:crypto';
 import {saveDraft} from '@/features/editor/draftRepository';
 import {TEST_PASSWORD} from '../../../dev/emulatorSettings';
-import {chooseOption, fillField, launchApp, launchSignedIn, pressControl} from '../../../dev/testing/renderApp';
+import {
+  chooseOption,
+  fillField,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  pressControl,
+} from '../../../dev/testing/renderApp';
 import {createTestAccount} from '../../../dev/testing/testAccounts';
 import {createTestEntry} from '../../../dev/testing/testJournal';
 
@@ -15,7 +22,7 @@ async function submitSignIn(email, password = TEST_PASSWORD) {
 }
 
 async function signOutFromSettings() {
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl('Sign out');
   await pressControl('Yes, sign out');
 }

@@ -5,6 +5,7 @@ import {
   chooseOption,
   fillField,
   launchSignedIn,
+  openTab,
   pressControl,
 } from '../../../dev/testing/renderApp';
 import {createTestEntry} from '../../../dev/testing/testJournal';
@@ -151,7 +152,7 @@ describe('collections', () => {
     await pressControl('Delete collection');
     await pressControl('Delete');
     await screen.findByText('No collections yet');
-    await pressControl('Home');
+    await openTab('Home');
     expect(await findCard('The river')).toBeVisible();
   });
 });

@@ -12,6 +12,7 @@ import {
   fillField,
   launchApp,
   launchSignedIn,
+  openTab,
   pressControl,
 } from '../../../dev/testing/renderApp';
 
@@ -150,7 +151,7 @@ describe('account deletion', () => {
     await pressControl('Continue');
     await pressControl('Continue');
     await pressControl('Open my journal');
-    await pressControl('Settings');
+    await openTab('Settings');
     await pressControl('Delete account');
     await pressControl('Delete my account');
     await pressControl('Delete forever');
