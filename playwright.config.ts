@@ -1,8 +1,9 @@
 import {defineConfig} from '@playwright/test';
 
 // dev/scripts/runPlaywright.ts starts the emulators and sets both variables.
-const {CHROMIUM_PATH, METRO_PORT} = process.env;
-const baseURL = `http://localhost:${METRO_PORT}`;
+const executablePath = process.env.CHROMIUM_PATH;
+const metroPort = process.env.METRO_PORT;
+const baseURL = `http://localhost:${metroPort}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -20,10 +21,10 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: CHROMIUM_PATH},
+    launchOptions: {executablePath},
   },
   webServer: {
-    command: `expo start dev --localhost --port ${METRO_PORT}`,
+    command: `expo start dev --localhost --port ${metroPort}`,
     // Requesting the bundle makes Metro build it before the first test starts.
     url: `${baseURL}/dev/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
     timeout: 600_000,

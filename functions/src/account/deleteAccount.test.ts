@@ -7,12 +7,11 @@ import {createTestSubscriber} from '../../../dev/testing/testSubscribers';
 import {deleteAccount, finishAccountDeletions} from '.';
 import {firestore} from '../lib/firestore';
 import {createTeam} from '../teams';
+import {callAs, expectRefusal} from '../lib/testing/callableHelpers';
 import {
   addTestMember,
-  callAs,
   createTestComment,
   createTestShare,
-  expectRefusal,
   getTeamData,
 } from '../teams/testing/teamBuilders';
 

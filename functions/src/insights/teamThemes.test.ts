@@ -4,7 +4,8 @@ import {randomUUID} from 'node:crypto';
 import {waitUntil} from '../../../dev/testing/waitUntil';
 import {firestore} from '../lib/firestore';
 import {getSharesRef, getTeamRef} from '../teams/references';
-import {callAs, createTestTeam, createTestUser, expectRefusal} from '../teams/testing/teamBuilders';
+import {callAs, createTestUser, expectRefusal} from '../lib/testing/callableHelpers';
+import {createTestTeam} from '../teams/testing/teamBuilders';
 import {computeThemes, computeThemesNightly} from '.';
 import {getThemesRef, recomputeTeamThemes} from './teamThemeStore';
 

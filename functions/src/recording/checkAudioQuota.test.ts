@@ -6,7 +6,7 @@ import {
   createPremiumUser,
   createTestUser,
   expectRefusal,
-} from '../teams/testing/teamBuilders';
+} from '../lib/testing/callableHelpers';
 import {checkAudioQuota} from './checkAudioQuota';
 
 const createClipIds = (count) => Array.from({length: count}, () => randomUUID());

@@ -2,7 +2,7 @@ import {MAX_DAILY_TRANSCRIPTION_SEC} from '@hitherto/domain/recording/limits';
 import {millisecondsInHour} from 'date-fns/constants';
 import {randomUUID} from 'node:crypto';
 import {firestore} from '../lib/firestore';
-import {expectRefusal} from '../teams/testing/teamBuilders';
+import {expectRefusal} from '../lib/testing/callableHelpers';
 import {runWithinDailyLimit} from './dailyLimit';
 
 const START_TIME = Date.UTC(2027, 0, 10, 23, 30);

@@ -4,7 +4,7 @@ import {
   createPremiumUser,
   createTestUser,
   expectRefusal,
-} from '../teams/testing/teamBuilders';
+} from '../lib/testing/callableHelpers';
 import {transcribeAudio} from './transcribeAudio';
 
 const REQUEST = {clipId: 'clip', audioBase64: ''};

@@ -6,7 +6,7 @@ import {
 import {randomUUID} from 'node:crypto';
 import {createSilentWebm} from '../../../dev/testing/audioFiles';
 import {firestore} from '../lib/firestore';
-import {expectRefusal} from '../teams/testing/teamBuilders';
+import {expectRefusal} from '../lib/testing/callableHelpers';
 import {runWithinDailyLimit} from './dailyLimit';
 import {transcribeClip} from './transcribeClip';
 

@@ -4,14 +4,13 @@ import {firestore} from '../lib/firestore';
 import {joinTeam, removeMember, reportContent} from '.';
 import {eraseUserFromTeams, UID_FIELDS} from './eraseUserFromTeams';
 import {getTeamRef} from './references';
+import {callAs, isStored} from '../lib/testing/callableHelpers';
 import {
   addTestMember,
-  callAs,
   createTestComment,
   createTestShare,
   createTestTeam,
   getTeamData,
-  isStored,
 } from './testing/teamBuilders';
 
 afterAll(() => firestore.terminate());

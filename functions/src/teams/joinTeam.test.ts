@@ -7,13 +7,8 @@ import {
 import {firestore} from '../lib/firestore';
 import {joinTeam} from './joinTeam';
 import {getTeamRef} from './references';
-import {
-  callAs,
-  createTestTeam,
-  createTestUser,
-  expectRefusal,
-  getTeamData,
-} from './testing/teamBuilders';
+import {callAs, createTestUser, expectRefusal} from '../lib/testing/callableHelpers';
+import {createTestTeam, getTeamData} from './testing/teamBuilders';
 
 const UNKNOWN_CODE = {inviteCode: '00000000'};
 

@@ -3,14 +3,8 @@ import {firestore} from '../lib/firestore';
 import {allowRejoin, joinTeam, leaveTeam, promoteLeader, removeMember} from '.';
 import {deleteMemberShares} from './cleanup';
 import {getTeamRef} from './references';
-import {
-  callAs,
-  createTestShare,
-  createTestTeam,
-  expectRefusal,
-  getTeamData,
-  isStored,
-} from './testing/teamBuilders';
+import {callAs, expectRefusal, isStored} from '../lib/testing/callableHelpers';
+import {createTestShare, createTestTeam, getTeamData} from './testing/teamBuilders';
 
 afterAll(() => firestore.terminate());
 

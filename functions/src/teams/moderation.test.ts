@@ -8,15 +8,8 @@ import {
   resolveReport,
 } from '.';
 import {getReportsRef, getShareTombstoneRef} from './references';
-import {
-  callAs,
-  createTestComment,
-  createTestShare,
-  createTestTeam,
-  createTestUser,
-  expectRefusal,
-  isStored,
-} from './testing/teamBuilders';
+import {callAs, createTestUser, expectRefusal, isStored} from '../lib/testing/callableHelpers';
+import {createTestComment, createTestShare, createTestTeam} from './testing/teamBuilders';
 
 afterAll(() => firestore.terminate());
 

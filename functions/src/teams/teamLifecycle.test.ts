@@ -7,13 +7,15 @@ import {getInviteRef, getRemovedMemberRef} from './references';
 import {
   callAs,
   createPremiumUser,
+  createTestUser,
+  expectRefusal,
+  isStored,
+} from '../lib/testing/callableHelpers';
+import {
   createTestComment,
   createTestShare,
   createTestTeam,
-  createTestUser,
-  expectRefusal,
   getTeamData,
-  isStored,
 } from './testing/teamBuilders';
 
 const {createTeam, deleteTeam, joinTeam, renameTeam, rotateInviteCode} = teamFunctions;

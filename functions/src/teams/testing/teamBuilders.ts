@@ -1,8 +1,7 @@
 import {entrySnapshotSchema} from '@hitherto/domain/teams/sharedEntry';
 import {type DocumentData, type DocumentReference, Timestamp} from 'firebase-admin/firestore';
-import type {CallableFunction, CallableRequest} from 'firebase-functions/https';
 import {randomUUID} from 'node:crypto';
-import {firestore} from '../../lib/firestore';
+import {callAs, createPremiumUser, createTestUser} from '../../lib/testing/callableHelpers';
 import {joinTeam} from '../joinTeam';
 import {getSharesRef, getTeamRef} from '../references';
 import {createTeam} from '../teamLifecycle';
@@ -12,26 +11,6 @@ export interface TestTeam {
   inviteCode: string;
   leaderId: string;
   memberId: string;
-}
-
-/** Runs the handler in this process. Triggers still run in the emulator. */
-export function callAs<Response>(
-  uid: string,
-  callable: CallableFunction<unknown, Promise<Response>>,
-  data: object,
-): Promise<Response> {
-  return callable.run({auth: {uid}, data} as CallableRequest);
-}
-
-export async function createTestUser(fields: object = {}): Promise<string> {
-  const uid = randomUUID();
-  await firestore.doc(`users/${uid}`).set({displayName: 'Ruth', ...fields});
-  return uid;
-}
-
-export function createPremiumUser(): Promise<string> {
-  const trialEndsAt = Timestamp.fromMillis(Date.now() + 3_600_000);
-  return createTestUser({displayName: 'Daniel', premiumState: 'trial', trialEndsAt});
 }
 
 export async function addTestMember(inviteCode: string): Promise<string> {
@@ -85,12 +64,4 @@ export function createTestComment(
 
 export async function getTeamData(teamId: string): Promise<DocumentData | undefined> {
   return (await getTeamRef(teamId).get()).data();
-}
-
-export async function isStored(reference: DocumentReference): Promise<boolean> {
-  return (await reference.get()).exists;
-}
-
-export function expectRefusal(call: Promise<unknown>, reason: string): Promise<void> {
-  return expect(call).rejects.toMatchObject({details: {reason}});
 }
