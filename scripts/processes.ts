@@ -2,12 +2,11 @@ import {spawn, type SpawnOptions} from 'node:child_process';
 import {once} from 'node:events';
 import which from 'which';
 
-/** Keeps the Expo CLI from using the network or waiting for input. */
-export const EXPO_BATCH_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-};
+/** Keeps the Expo CLI from using the network or asking for an Expo account. */
+export const EXPO_OFFLINE_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
+
+/** Also keeps it from waiting for input. */
+export const EXPO_BATCH_ENVIRONMENT = {...EXPO_OFFLINE_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1'};
 
 export class InterruptedError extends Error {}
 

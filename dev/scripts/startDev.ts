@@ -1,4 +1,4 @@
-import {runProcess, runScript} from '../../scripts/processes';
+import {EXPO_OFFLINE_ENVIRONMENT, runProcess, runScript} from '../../scripts/processes';
 import {DEV_PORTS} from '../emulatorSettings';
 import {runWithEmulators} from './emulators';
 
@@ -17,7 +17,7 @@ runScript(() => {
       return runProcess(
         'expo',
         ['start', 'dev', '--port', METRO_PORT, isLan ? '--lan' : '--localhost'],
-        {signal},
+        {signal, env: {...process.env, ...EXPO_OFFLINE_ENVIRONMENT}},
       );
     },
   );

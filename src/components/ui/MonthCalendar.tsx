@@ -6,11 +6,12 @@ import {
 import {addMonths} from 'date-fns/addMonths';
 import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import {endOfMonth} from 'date-fns/endOfMonth';
+import {format} from 'date-fns/format';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '@/context/theme';
-import {formatLongDate, formatMonth} from '@/lib/formatting';
+import {formatLongDate} from '@/lib/formatting';
 import {MIN_TOUCH_SIZE, radii} from '@/styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -61,7 +62,7 @@ export function MonthCalendar({
         />
         <IconButton label="Previous month" icon="chevron-back" onPress={() => moveMonths(-1)} />
         <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.monthName}>
-          {formatMonth(visibleDate)}
+          {format(monthStart, 'MMM yyyy')}
         </AppText>
         <IconButton label="Next month" icon="chevron-forward" onPress={() => moveMonths(1)} />
         <IconButton label="Next year" icon="play-forward-outline" onPress={() => moveMonths(12)} />
@@ -123,8 +124,8 @@ const styles = StyleSheet.create({
   cell: {width: '14.28%'},
   day: {height: MIN_TOUCH_SIZE, alignItems: 'center'},
   dayNumber: {
-    width: 34,
-    height: 34,
+    width: 30,
+    height: 30,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

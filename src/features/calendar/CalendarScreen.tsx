@@ -114,7 +114,7 @@ export function CalendarScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: spacing.xs, paddingTop: spacing.sm, gap: 0},
-  dots: {gap: 2, marginTop: 2},
+  dots: {gap: 2, marginTop: 1},
   dot: {width: 6, height: 6, borderRadius: 3},
   legend: {justifyContent: 'center'},
   emptyText: {paddingTop: spacing.lg},
