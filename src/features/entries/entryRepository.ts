@@ -67,15 +67,13 @@ export async function insertEntryRow(
   content: EntryContent,
   createdAt: number,
 ): Promise<void> {
-  await db
-    .insert(entries)
-    .values({
-      ...content,
-      id: entryId,
-      createdAt,
-      updatedAt: createdAt,
-      fieldUpdatedAt: stampFields({}, content, createdAt),
-    });
+  await db.insert(entries).values({
+    ...content,
+    id: entryId,
+    createdAt,
+    updatedAt: createdAt,
+    fieldUpdatedAt: stampFields({}, content, createdAt),
+  });
 }
 
 /** A draft can outlive the collection that it names. */
