@@ -63,6 +63,7 @@ CREATE TABLE `entry_tags` (
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `entry_tags_by_collection` ON `entry_tags` (`tag`,`collection_id`,`occurred_at`,`created_at`,`entry_id`,`kind`,`status`);--> statement-breakpoint
 CREATE INDEX `entry_tags_by_tag` ON `entry_tags` (`tag`,`occurred_at`,`created_at`,`entry_id`,`kind`,`status`,`collection_id`);--> statement-breakpoint
 CREATE TABLE `follow_ups` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -81,6 +81,15 @@ export const entryTags = sqliteTable(
   },
   (table) => [
     primaryKey({columns: [table.entryId, table.tag]}),
+    index('entry_tags_by_collection').on(
+      table.tag,
+      table.collectionId,
+      table.occurredAt,
+      table.createdAt,
+      table.entryId,
+      table.kind,
+      table.status,
+    ),
     index('entry_tags_by_tag').on(
       table.tag,
       table.occurredAt,
