@@ -124,8 +124,12 @@ describe('recorder', () => {
     const {clock} = (await launchSignedIn()).services;
     await pressControl('Record');
     await advanceRecording(160, 'This clip is almost full');
-    clock.setTime(clock.getTime() + 20_000);
-    await advanceRecording(20, 'That’s the 3-minute limit');
+    // In one tick: on a phone, no poll can see the clock ahead of the recorder.
+    await act(async () => {
+      clock.setTime(clock.getTime() + 20_000);
+      getRecorder().advanceTime(20);
+    });
+    await screen.findByText('That’s the 3-minute limit');
 
     await pressControl('Continue');
 
