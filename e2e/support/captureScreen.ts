@@ -35,6 +35,8 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const {colorScheme, width, height} of VARIANTS) {
     await page.emulateMedia({colorScheme});
+    // Lets the page receive the color scheme's change event before the resize re-renders it.
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
     await page.setViewportSize({width, height});
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await page.screenshot({path: `screenshots/${name}.${colorScheme}.${width}.png`});

@@ -11,7 +11,7 @@ export function KindLabel({kind}: {kind: EntryKind}): ReactElement {
   return (
     <Row style={{flexShrink: 1}}>
       <IconTile icon={icon} color={color} size={28} isRound />
-      <AppText variant="label" color={color} numberOfLines={1}>
+      <AppText variant="label" color={color}>
         {label}
       </AppText>
     </Row>
