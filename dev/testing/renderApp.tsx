@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderRouter} from 'expo-router/testing-library';
 import {AppState, type AppStateStatus, Platform} from 'react-native';
 import {useSession} from '@/context/session';
@@ -129,4 +129,8 @@ export async function fillField(label: string, text: string): Promise<void> {
 
 export function changeAppState(status: AppStateStatus): Promise<void> {
   return act(async () => [...appStateListeners].forEach((listener) => listener(status)));
+}
+
+export function waitForRemoval(text: string | RegExp): Promise<void> {
+  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 }
