@@ -7,11 +7,12 @@ let notifications;
 beforeEach(() => {
   lastResponse = null;
   expo = {
-    AndroidImportance: {DEFAULT: 5},
+    AndroidImportance: {NONE: 2, DEFAULT: 5},
     IosAuthorizationStatus: {PROVISIONAL: 3},
     SchedulableTriggerInputTypes: {DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date'},
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
+    getNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
@@ -43,7 +44,7 @@ test.each([
   ['a refusal', {status: 'denied', canAskAgain: false}, 'blocked'],
   [
     'Android’s notification switch turned off',
-    {status: 'denied', granted: true, canAskAgain: false},
+    {status: 'denied', granted: true, canAskAgain: true},
     'blocked',
   ],
   ['a provisional iOS grant', {status: 'undetermined', ios: {status: 3}}, 'granted'],
@@ -51,6 +52,12 @@ test.each([
 ])('reads the permission of %s', async (_name, response, expected) => {
   expo.getPermissionsAsync.mockResolvedValue(response);
   expect(await notifications.getPermission()).toBe(expected);
+});
+
+test('reads a disabled Android channel as blocked', async () => {
+  expo.getPermissionsAsync.mockResolvedValue({status: 'granted'});
+  expo.getNotificationChannelAsync.mockResolvedValue({importance: expo.AndroidImportance.NONE});
+  expect(await notifications.getPermission()).toBe('blocked');
 });
 
 test('creates the Android channel before it asks for permission', async () => {

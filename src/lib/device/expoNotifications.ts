@@ -4,6 +4,7 @@ import {
   cancelAllScheduledNotificationsAsync,
   clearLastNotificationResponse,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   IosAuthorizationStatus,
   type NotificationResponse,
@@ -27,11 +28,20 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Android lets the user turn one channel off while the app keeps its permission. */
+async function isChannelDisabled(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
+}
+
 async function getPermission(): Promise<NotificationPermission> {
-  // Android 13 reports `denied` before the first request, so `canAskAgain` tells the cases apart.
-  const {status, canAskAgain, ios} = await getPermissionsAsync();
-  if (status === 'granted' || ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
+  const {status, granted, canAskAgain, ios} = await getPermissionsAsync();
+  if (status === 'granted' || ios?.status === IosAuthorizationStatus.PROVISIONAL)
+    return (await isChannelDisabled()) ? 'blocked' : 'granted';
+  // Android 13 reports `denied` before the first request, and with `granted` when the permission is
+  // held but notifications are switched off, which no prompt can change.
+  return canAskAgain && !granted ? 'requestable' : 'blocked';
 }
 
 function toExpoTrigger(trigger: NotificationTrigger): SchedulableNotificationTriggerInput {
