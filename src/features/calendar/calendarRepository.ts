@@ -20,7 +20,7 @@ export function listDayKinds(
   );
 }
 
-export interface JournalYear {
+interface JournalYear {
   year: string;
   entryCount: number;
   lastDate: CalendarDate | null;

@@ -15,7 +15,7 @@ import {EntryList} from '@/features/entries/EntryList';
 import {formatEntryCount} from '@/lib/formatting';
 import {navigateBack} from '@/lib/navigation';
 import {RenameCollectionSheet} from './CollectionNameSheets';
-import {deleteCollection} from './collectionRepository';
+import {type CollectionSummary, deleteCollection} from './collectionRepository';
 import {useCollections} from './useCollections';
 
 export function CollectionScreen(): ReactElement {
@@ -26,14 +26,18 @@ export function CollectionScreen(): ReactElement {
   const closeOverlay = (): void => setOpenOverlay(null);
   const openEditor = (): void =>
     router.navigate({pathname: '/entries/new', params: {collectionId}});
-  const remove = useAction(async () => {
+  // The query loses the collection on deletion, while the screen is still animating out.
+  const [deletingCollection, setDeletingCollection] = useState<CollectionSummary | null>(null);
+  const remove = useAction(async (collection: CollectionSummary) => {
+    setDeletingCollection(collection);
     await deleteCollection(journal, collectionId);
+    closeOverlay();
     navigateBack();
     showToast({message: 'Collection deleted'});
   });
 
   if (!query.data) return <PendingScreen title="Collection" query={query} />;
-  const collection = query.data.find(({id}) => id === collectionId);
+  const collection = query.data.find(({id}) => id === collectionId) ?? deletingCollection;
   if (!collection) return <NotFoundScreen />;
 
   return (
@@ -96,7 +100,7 @@ export function CollectionScreen(): ReactElement {
           confirmLabel="Delete"
           isDestructive
           isLoading={remove.isRunning}
-          onConfirm={remove.run}
+          onConfirm={() => remove.run(collection)}
           onClose={closeOverlay}
         />
       )}

@@ -1,6 +1,6 @@
 import {collectionNameSchema} from '@hitherto/domain/entries/entryFields';
 import {stampFields} from '@hitherto/domain/sync/fieldTimestamps';
-import {and, count, eq, isNull, sql} from 'drizzle-orm/sql';
+import {and, count, eq, isNull} from 'drizzle-orm/sql';
 import {collections, entries, entryTags} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
 
@@ -10,15 +10,17 @@ export interface CollectionSummary {
   entryCount: number;
 }
 
-export function listCollections(journal: Journal): Promise<CollectionSummary[]> {
-  return journal.database.read((db) =>
+/** Returns the collections in alphabetical order. */
+export async function listCollections(journal: Journal): Promise<CollectionSummary[]> {
+  const summaries = await journal.database.read((db) =>
     db
       .select({id: collections.id, name: collections.name, entryCount: count(entries.id)})
       .from(collections)
       .leftJoin(entries, and(eq(entries.collectionId, collections.id), isNull(entries.deletedAt)))
-      .groupBy(collections.id)
-      .orderBy(sql`${collections.name} collate nocase`),
+      .groupBy(collections.id),
   );
+  // SQLite's collations would put "Église" after "Zion".
+  return summaries.sort((left, right) => left.name.localeCompare(right.name));
 }
 
 /** Returns the new id. */
