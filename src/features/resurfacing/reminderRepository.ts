@@ -3,8 +3,8 @@ import {and, gte, sql} from 'drizzle-orm/sql';
 import {entries} from '@/lib/database/schema/journal';
 import {type StoredValue, writeStoredValue} from '@/lib/database/storedValue';
 import {getToday, type Journal} from '@/lib/journal';
+import {IS_RESURFACEABLE} from './candidateRepository';
 import type {ReminderTime} from './reminderScheduler';
-import {IS_RESURFACEABLE} from './resurfacingRepository';
 
 export const storedReminderTime: StoredValue<ReminderTime> = {
   key: 'reminderTime',

@@ -27,7 +27,7 @@ export interface ReminderTime {
   minute: number;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   frequency: ReminderFrequency;
   time: ReminderTime;
   /** Soonest first. */

@@ -10,8 +10,9 @@ import {
   launchApp,
   launchSignedIn,
   pressControl,
+  waitForRemoval,
 } from '../../../dev/testing/renderApp';
-import {createTestEntry} from '../../../dev/testing/testJournal';
+import {addTestMedia, createTestEntry} from '../../../dev/testing/testJournal';
 
 const ENTRY_ID = 'river';
 const ENTRY_URL = `/entries/${ENTRY_ID}`;
@@ -40,10 +41,6 @@ function waitForTriggers({notifications}, expectedTriggers) {
   );
 }
 
-function waitForTextRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
 describe('the prompt', () => {
   test('opens from a reminder on a cold start, and Prayed adds a follow-up', async () => {
     const {getJournal} = await launchWithOldDream('/', (_journal, {notifications}) =>
@@ -62,10 +59,23 @@ describe('the prompt', () => {
     );
     await screen.findByText(DREAM_QUESTION);
     await pressControl('Close');
-    await waitForTextRemoval(DREAM_QUESTION);
+    await waitForRemoval(DREAM_QUESTION);
     await act(async () => services.notifications.simulateTap());
 
     expect(await screen.findByText(DREAM_QUESTION)).toBeVisible();
+  });
+
+  test('plays the entry’s clip', async () => {
+    await launchSignedIn({
+      initialUrl: '/remembrance',
+      async arrange(journal) {
+        await addTestMedia(journal, ENTRY_ID, {type: 'audio', durationSec: 102});
+        await createOldEntry(journal);
+      },
+    });
+    await pressControl(/^Play recording/);
+
+    expect(await screen.findByRole('button', {name: /^Pause recording/})).toBeVisible();
   });
 
   test('offers one more on Home after a skip', async () => {
@@ -152,7 +162,7 @@ describe('an entry’s screen', () => {
     await screen.findByText('Won’t come back');
     await pressControl('Undo');
 
-    await waitForTextRemoval('Won’t come back');
+    await waitForRemoval('Won’t come back');
     expect((await getEntry(getJournal(), ENTRY_ID)).isResurfacingDisabled).toBe(false);
   });
 
@@ -216,6 +226,6 @@ describe('reminders', () => {
     await changeAppState('active');
 
     await waitForTriggers(services, [{type: 'weekly'}]);
-    await waitForTextRemoval('Allow in phone settings');
+    await waitForRemoval('Allow in phone settings');
   });
 });

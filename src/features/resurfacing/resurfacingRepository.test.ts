@@ -55,11 +55,11 @@ function disableResurfacing(entryId) {
   });
 }
 
-/** The dream, created last, wins every check-in; the lowest random value gives the word otherwise. */
+/** The dream wins every check-in; the highest random value gives the word otherwise. */
 async function createWordAndDream() {
   await createTestEntry(journal, {kind: 'word', occurredAt: '2026-01-01'});
   const [dreamId] = await createEligibleEntries(1, {kind: 'dream'});
-  jest.spyOn(Math, 'random').mockReturnValue(0);
+  jest.spyOn(Math, 'random').mockReturnValue(0.99);
   return dreamId;
 }
 
@@ -120,6 +120,15 @@ describe('the daily pick', () => {
     await loadResurfacing(journal);
 
     expect(await getEntry(journal, entryId)).toEqual(entry);
+  });
+
+  test('leaves out an entry answered in the last 30 days', async () => {
+    const [firstId, secondId] = await createEligibleEntries(2);
+    await answerPrompt(journal, firstId, null);
+    advanceDays(30);
+    jest.spyOn(Math, 'random').mockReturnValue(0);
+
+    expect(await getPickedId()).toBe(secondId);
   });
 
   test('includes an entry again once it is enabled', async () => {

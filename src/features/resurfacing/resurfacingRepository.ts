@@ -1,16 +1,13 @@
 import type {CalendarDate} from '@hitherto/domain/dates/calendarDate';
-import {
-  getEligibleDate,
-  type ResurfacingCandidate,
-  selectResurfacedEntry,
-} from '@hitherto/domain/resurfacing/selectResurfacedEntry';
-import {and, eq, isNull, lte, min, sql} from 'drizzle-orm/sql';
+import {selectResurfacedEntry} from '@hitherto/domain/resurfacing/selectResurfacedEntry';
+import {and, eq, lte, sql} from 'drizzle-orm/sql';
 import {selectEntry, updateEntryRow} from '@/features/entries/entryRepository';
 import {applyFollowUp, type FollowUpInput} from '@/features/followUps/followUpRepository';
 import type {Queries} from '@/lib/database/database';
 import {entries, type Entry} from '@/lib/database/schema/journal';
 import {readStoredValue, type StoredValue, writeStoredValue} from '@/lib/database/storedValue';
 import {getToday, type Journal} from '@/lib/journal';
+import {IS_RESURFACEABLE, selectCandidates, selectNextDate} from './candidateRepository';
 
 interface DailyPick {
   date: CalendarDate | null;
@@ -34,24 +31,6 @@ export interface IdleResurfacing {
 
 export type Resurfacing = {entry: Entry} | IdleResurfacing;
 
-export const IS_RESURFACEABLE = and(
-  isNull(entries.deletedAt),
-  eq(entries.isResurfacingDisabled, false),
-);
-
-/** One JSON value is parsed natively, where thousands of rows are each mapped in JavaScript. */
-async function selectCandidates(db: Queries): Promise<ResurfacingCandidate[]> {
-  const [row] = await db
-    .select({
-      json: sql<string>`json_group_array(json_object(
-        'id', ${entries.id}, 'kind', ${entries.kind}, 'status', ${entries.status},
-        'createdAt', ${entries.createdAt}, 'lastResurfacedAt', ${entries.lastResurfacedAt}))`,
-    })
-    .from(entries)
-    .where(IS_RESURFACEABLE);
-  return JSON.parse(row?.json ?? '[]');
-}
-
 async function drawEntry(
   db: Queries,
   journal: Journal,
@@ -62,10 +41,17 @@ async function drawEntry(
     drawIndex,
     randomValue: Math.random(),
   });
-  if (!candidate) return undefined;
-  const pick = {date: getToday(journal), entryId: candidate.id, drawIndex};
+  const entry =
+    candidate &&
+    (await db
+      .select()
+      .from(entries)
+      .where(sql`rowid = ${candidate.rowid}`)
+      .get());
+  if (!entry) return undefined;
+  const pick = {date: getToday(journal), entryId: entry.id, drawIndex};
   await writeStoredValue(db, storedDailyPick, pick);
-  return selectEntry(db, candidate.id);
+  return entry;
 }
 
 function selectDueEntry(db: Queries, today: CalendarDate): Promise<Entry | undefined> {
@@ -93,23 +79,6 @@ async function selectPickedEntry(
     .get();
   // A replacement repeats the draw, so check-ins keep alternating.
   return entry ?? drawEntry(db, journal, drawIndex);
-}
-
-async function selectNextDate(db: Queries): Promise<CalendarDate | null> {
-  // The first to return is the oldest entry never resurfaced, or the one resurfaced longest ago.
-  const groups = await db
-    .select({
-      createdAt: sql<number>`min(${entries.createdAt})`,
-      lastResurfacedAt: min(entries.lastResurfacedAt),
-      reminderDate: min(entries.reminderDate),
-    })
-    .from(entries)
-    .where(IS_RESURFACEABLE)
-    .groupBy(isNull(entries.lastResurfacedAt));
-  const dates = groups.flatMap((group) =>
-    [getEligibleDate(group), group.reminderDate ?? []].flat(),
-  );
-  return dates.sort()[0] ?? null;
 }
 
 /** Returns an entry whose reminder is due, or else today's pick, which the first call stores. */

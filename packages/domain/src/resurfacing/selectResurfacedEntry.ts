@@ -13,24 +13,23 @@ const STATUS_MULTIPLIERS: Record<EntryStatus, number> = {
   fulfilled: 0.5,
 };
 
-export interface ResurfacingHistory {
+interface ResurfacingHistory {
   createdAt: number;
   lastResurfacedAt: number | null;
 }
 
 export interface ResurfacingCandidate extends ResurfacingHistory {
-  id: string;
   kind: EntryKind;
   status: EntryStatus;
 }
 
-interface WeightedCandidate {
-  candidate: ResurfacingCandidate;
+interface WeightedCandidate<Candidate> {
+  candidate: Candidate;
   ageDays: number;
   weight: number;
 }
 
-export interface DrawOptions {
+interface DrawOptions {
   now: number;
   /** Counts the journal's draws from 0. Even draws are check-ins. */
   drawIndex: number;
@@ -44,12 +43,12 @@ function getLocalDayNumber(time: number): number {
   return Math.floor((time - offsetMs) / millisecondsInDay);
 }
 
-function weighEligibleCandidates(
-  candidates: ResurfacingCandidate[],
+function weighEligibleCandidates<Candidate extends ResurfacingCandidate>(
+  candidates: Candidate[],
   now: number,
-): WeightedCandidate[] {
+): WeightedCandidate<Candidate>[] {
   const todayNumber = getLocalDayNumber(now);
-  const eligible: WeightedCandidate[] = [];
+  const eligible: WeightedCandidate<Candidate>[] = [];
   for (const candidate of candidates) {
     const {createdAt, lastResurfacedAt, status} = candidate;
     const ageDays = todayNumber - getLocalDayNumber(createdAt);
@@ -62,7 +61,9 @@ function weighEligibleCandidates(
   return eligible;
 }
 
-function getCheckInPool(eligible: WeightedCandidate[]): WeightedCandidate[] {
+function getCheckInPool<Candidate extends ResurfacingCandidate>(
+  eligible: WeightedCandidate<Candidate>[],
+): WeightedCandidate<Candidate>[] {
   const dreams = eligible.filter(
     ({candidate}) => candidate.kind === 'dream' && candidate.status !== 'fulfilled',
   );
@@ -70,7 +71,10 @@ function getCheckInPool(eligible: WeightedCandidate[]): WeightedCandidate[] {
   return [recentDreams, dreams].find((pool) => pool.length > 0) ?? eligible;
 }
 
-function drawByWeight(pool: WeightedCandidate[], randomValue: number): ResurfacingCandidate | null {
+function drawByWeight<Candidate>(
+  pool: WeightedCandidate<Candidate>[],
+  randomValue: number,
+): Candidate | null {
   let remainingWeight = randomValue * pool.reduce((sum, {weight}) => sum + weight, 0);
   for (const {candidate, weight} of pool) {
     remainingWeight -= weight;
@@ -80,10 +84,10 @@ function drawByWeight(pool: WeightedCandidate[], randomValue: number): Resurfaci
 }
 
 /** Returns null when no candidate is eligible. */
-export function selectResurfacedEntry(
-  candidates: ResurfacingCandidate[],
+export function selectResurfacedEntry<Candidate extends ResurfacingCandidate>(
+  candidates: Candidate[],
   {now, drawIndex, randomValue}: DrawOptions,
-): ResurfacingCandidate | null {
+): Candidate | null {
   const eligible = weighEligibleCandidates(candidates, now);
   const isCheckIn = drawIndex % 2 === 0;
   return drawByWeight(isCheckIn ? getCheckInPool(eligible) : eligible, randomValue);
