@@ -18,6 +18,29 @@ export function KindLabel({kind}: {kind: EntryKind}): ReactElement {
   );
 }
 
+export function CardCaption({text}: {text: string}): ReactElement {
+  return (
+    <AppText variant="captionStrong" color="textTertiary" style={{flexShrink: 0}}>
+      {text}
+    </AppText>
+  );
+}
+
+export function EntryCardHeading({
+  kind,
+  caption,
+}: {
+  kind: EntryKind;
+  caption: string;
+}): ReactElement {
+  return (
+    <Row isSpaceBetween>
+      <KindLabel kind={kind} />
+      <CardCaption text={caption} />
+    </Row>
+  );
+}
+
 export function StatusBadge({status}: {status: EntryStatus}): ReactElement {
   const {label, icon, color} = STATUS_APPEARANCE[status];
   return <Badge text={label} icon={icon} color={color} />;

@@ -9,7 +9,7 @@ import {Column, Row} from '@/components/ui/Layout';
 import {useToday} from '@/context/journal';
 import {formatDuration, formatLongDate, formatShortDate} from '@/lib/formatting';
 import {KIND_APPEARANCE, STATUS_APPEARANCE} from './entryAppearance';
-import {KindLabel, StatusBadge} from './EntryBadges';
+import {EntryCardHeading, StatusBadge} from './EntryBadges';
 import type {EntrySummary} from './entryListRepository';
 
 function Attachment({icon, text}: {icon: IconName; text: string}): ReactElement {
@@ -48,12 +48,7 @@ export function EntryCard({
   // `navigate`, unlike `push`, opens one screen for a double tap.
   return (
     <Card label={label} onPress={() => router.navigate(`/entries/${id}`)}>
-      <Row isSpaceBetween>
-        <KindLabel kind={kind} />
-        <AppText variant="captionStrong" color="textTertiary" style={{flexShrink: 0}}>
-          {formatShortDate(occurredAt, today)}
-        </AppText>
-      </Row>
+      <EntryCardHeading kind={kind} caption={formatShortDate(occurredAt, today)} />
       <Column gap="xs">
         <AppText variant="cardTitle" numberOfLines={2}>
           {title}

@@ -1,5 +1,6 @@
 import {router, useLocalSearchParams} from 'expo-router';
 import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {PendingScreen} from '@/components/PendingScreen';
 import {AppText} from '@/components/ui/AppText';
@@ -20,6 +21,7 @@ import {ShareButton} from '@/features/teams/ShareButton';
 import {ShareStatus} from '@/features/teams/ShareStatus';
 import type {Entry} from '@/lib/database/schema/journal';
 import {formatLongDate} from '@/lib/formatting';
+import {spacing} from '@/styles/tokens';
 import {KIND_APPEARANCE} from './entryAppearance';
 import {EntryMenuButton} from './EntryMenuButton';
 import {useEntry} from './entryQueries';
@@ -53,7 +55,7 @@ function EntryDetail({entry, onDeletingChange}: EntryDetailProps): ReactElement 
         }
       />
       <ScreenScrollView>
-        <Row isWrapping style={{marginVertical: -8, rowGap: 0}}>
+        <Row isWrapping style={styles.badgeRow}>
           <StatusButton entry={entry} />
           {collection && (
             <BadgeButton
@@ -75,9 +77,15 @@ function EntryDetail({entry, onDeletingChange}: EntryDetailProps): ReactElement 
         <ImageGrid images={images} />
         <ScriptureCards scriptureRefs={entry.scriptureRefs} />
         {entry.tags.length > 0 && (
-          <Row isWrapping>
+          <Row isWrapping style={styles.badgeRow}>
             {entry.tags.map((tag) => (
-              <Badge key={tag} text={tag} icon="pricetag" />
+              <BadgeButton
+                key={tag}
+                label={`Entries tagged ${tag}`}
+                text={tag}
+                icon="pricetag"
+                onPress={() => router.navigate({pathname: '/search', params: {tag}})}
+              />
             ))}
           </Row>
         )}
@@ -107,3 +115,8 @@ export function EntryDetailScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The badges' touch targets supply the space between rows.
+  badgeRow: {marginVertical: -spacing.sm, rowGap: 0},
+});

@@ -1,68 +1,73 @@
 import {type ReactElement, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Chip} from '@/components/ui/Chip';
 import {ChipRow} from '@/components/ui/ChipRow';
 import {EmptyState} from '@/components/ui/EmptyState';
-import {type Option, OptionSheet} from '@/components/ui/OptionSheet';
+import type {Option} from '@/components/ui/OptionSheet';
 import {useCollections} from '@/features/collections/useCollections';
 import {formatEntryCount} from '@/lib/formatting';
 import {KIND_OPTIONS, STATUS_OPTIONS} from './entryAppearance';
-import type {EntryFilter} from './entryListRepository';
+import {type EntryFilter, hasActiveFilter} from './entryListRepository';
 import {useTags} from './entryQueries';
+import {FilterSheet, type FilterSheetProps} from './FilterSheet';
 
-interface FilterChipProps<Value> {
+type FilterChipProps<Value> = Omit<FilterSheetProps<Value>, 'onClose'>;
+
+interface FilterButtonProps {
   name: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
+  selectedLabel: string | undefined;
+  isSelected: boolean;
+  renderSheet: (onClose: () => void) => ReactElement;
 }
 
-/** A chip that opens a sheet to choose one option, or any. */
-export function FilterChip<Value>({
+function FilterButton({
   name,
-  options,
-  value,
-  onChange,
-}: FilterChipProps<Value>): ReactElement {
+  selectedLabel,
+  isSelected,
+  renderSheet,
+}: FilterButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = options.find((option) => option.value === value)?.label;
-  const lowercaseName = name.toLowerCase();
-
+  const label = `Filter by ${name.toLowerCase()}`;
   return (
     <>
       <Chip
         text={selectedLabel ?? name}
-        label={
-          selectedLabel
-            ? `Filter by ${lowercaseName}: ${selectedLabel}`
-            : `Filter by ${lowercaseName}`
-        }
+        label={selectedLabel ? `${label}: ${selectedLabel}` : label}
         trailingIcon="chevron-down"
-        isSelected={value !== undefined}
+        isSelected={isSelected}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <OptionSheet<Value | undefined>
-          title={name}
-          options={[
-            {value: undefined, label: `Any ${lowercaseName}`, icon: 'apps', color: 'textSecondary'},
-            ...options,
-          ]}
-          selectedValue={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-          footer={
-            options.length === 0 && (
-              <AppText color="textSecondary">
-                Add a {lowercaseName} to an entry and it will appear here.
-              </AppText>
-            )
-          }
-        />
-      )}
+      {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );
+}
+
+/** A chip that opens a sheet to choose one option, or any. */
+export function FilterChip<Value>(props: FilterChipProps<Value>): ReactElement {
+  const {name, options, value} = props;
+  return (
+    <FilterButton
+      name={name}
+      selectedLabel={options.find((option) => option.value === value)?.label}
+      isSelected={value !== undefined}
+      renderSheet={(onClose) => <FilterSheet {...props} onClose={onClose} />}
+    />
+  );
+}
+
+/** Counting tags reads a row for each use of a tag, so it waits until the sheet opens. */
+function TagFilterSheet(
+  props: Omit<FilterSheetProps<string>, 'name' | 'options'>,
+): ReactElement | null {
+  const {data: tags = [], isPending} = useTags();
+  if (isPending) return null;
+  const options = tags.map(({tag, entryCount}): Option<string> => ({
+    value: tag,
+    label: tag,
+    subtitle: formatEntryCount(entryCount),
+    icon: 'pricetag',
+  }));
+  return <FilterSheet name="Tag" options={options} {...props} />;
 }
 
 interface EntryFilterChipsProps {
@@ -70,12 +75,7 @@ interface EntryFilterChipsProps {
   onChange: (filter: EntryFilter) => void;
 }
 
-export function hasActiveFilter(filter: EntryFilter): boolean {
-  return Object.values(filter).some(Boolean);
-}
-
 export function EntryFilterChips({filter, onChange}: EntryFilterChipsProps): ReactElement {
-  const {data: tags = []} = useTags();
   const {data: collections = []} = useCollections();
 
   return (
@@ -98,16 +98,17 @@ export function EntryFilterChips({filter, onChange}: EntryFilterChipsProps): Rea
         value={filter.status}
         onChange={(status) => onChange({...filter, status})}
       />
-      <FilterChip
+      <FilterButton
         name="Tag"
-        options={tags.map(({tag, entryCount}) => ({
-          value: tag,
-          label: tag,
-          subtitle: formatEntryCount(entryCount),
-          icon: 'pricetag',
-        }))}
-        value={filter.tag}
-        onChange={(tag) => onChange({...filter, tag})}
+        selectedLabel={filter.tag}
+        isSelected={filter.tag !== undefined}
+        renderSheet={(onClose) => (
+          <TagFilterSheet
+            value={filter.tag}
+            onChange={(tag) => onChange({...filter, tag})}
+            onClose={onClose}
+          />
+        )}
       />
       <FilterChip
         name="Collection"

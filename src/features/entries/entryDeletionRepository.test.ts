@@ -3,12 +3,13 @@ import {getMedia} from '@/features/media/mediaRepository';
 import {addTestMedia, createTestEntry, createTestJournal} from '../../../dev/testing/testJournal';
 import {
   deleteEntry,
+  getRemainingDayCount,
   listDeletedEntries,
   purgeDeletedEntries,
   purgeEntry,
   restoreEntry,
 } from './entryDeletionRepository';
-import {listEntries} from './entryListRepository';
+import {ENTRY_PAGE_SIZE, listEntries} from './entryListRepository';
 import {getEntry} from './entryRepository';
 
 let journal, image;
@@ -49,4 +50,25 @@ test('purges a deleted entry and its files after 30 days', async () => {
 test('never purges an entry that is not deleted', async () => {
   await purgeEntry(journal, 'entry');
   expect(await listEntries(journal)).toMatchObject([{id: 'entry', imageCount: 1}]);
+});
+
+test('pages through entries deleted at one instant exactly once', async () => {
+  journal.clock.getTime = () => 1;
+  const entryIds = Array.from({length: ENTRY_PAGE_SIZE + 2}, (_value, index) => `entry${index}`);
+  for (const entryId of entryIds)
+    await deleteEntry(journal, await createTestEntry(journal, {}, entryId));
+
+  const firstPage = await listDeletedEntries(journal);
+  const secondPage = await listDeletedEntries(journal, firstPage.at(-1));
+
+  expect(secondPage).toHaveLength(2);
+  expect([...firstPage, ...secondPage].map(({id}) => id).sort()).toEqual(entryIds.sort());
+});
+
+test.each([
+  [0, 30],
+  [28.5, 2],
+  [31, 1],
+])('%p days after deletion, reports %p days left', (dayCount, expectedCount) => {
+  expect(getRemainingDayCount({deletedAt: 0}, dayCount * millisecondsInDay)).toBe(expectedCount);
 });

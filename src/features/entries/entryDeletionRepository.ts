@@ -6,7 +6,7 @@ import {unshareEntryEverywhere} from '@/features/teams/unshareEntryEverywhere';
 import {drafts, entries, media} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
 import {updateEntryIndexes} from './entryIndexes';
-import {type EntrySummary, entrySummaryColumns} from './entryListRepository';
+import {ENTRY_PAGE_SIZE, type EntrySummary, entrySummaryColumn} from './entryListRepository';
 import {updateEntryRow} from './entryRepository';
 
 const RETENTION_MS = DELETED_ENTRY_RETENTION_DAYS * millisecondsInDay;
@@ -30,22 +30,31 @@ export function restoreEntry(journal: Journal, entryId: string): Promise<void> {
 }
 
 export interface DeletedEntry extends EntrySummary {
-  /** When the retention period ends. */
-  purgeAt: number;
+  deletedAt: number;
 }
 
-/** Returns the entries that can still be restored, most recently deleted first. */
-export function listDeletedEntries(journal: Journal): Promise<DeletedEntry[]> {
-  return journal.database.read((db) =>
+/** Returns one page of the entries that can still be restored, most recently deleted first. */
+export async function listDeletedEntries(
+  journal: Journal,
+  cursor: DeletedEntry | null = null,
+): Promise<DeletedEntry[]> {
+  const isAfterCursor = cursor
+    ? sql`(${entries.deletedAt}, ${entries.id}) < (${cursor.deletedAt}, ${cursor.id})`
+    : undefined;
+  const rows = await journal.database.read((db) =>
     db
-      .select({
-        ...entrySummaryColumns,
-        purgeAt: sql<number>`${entries.deletedAt} + ${RETENTION_MS}`,
-      })
+      .select({summary: entrySummaryColumn, deletedAt: sql<number>`${entries.deletedAt}`})
       .from(entries)
-      .where(isNotNull(entries.deletedAt))
-      .orderBy(desc(entries.deletedAt)),
+      .where(and(isNotNull(entries.deletedAt), isAfterCursor))
+      .orderBy(desc(entries.deletedAt), desc(entries.id))
+      .limit(ENTRY_PAGE_SIZE),
   );
+  return rows.map(({summary, deletedAt}) => ({...summary, deletedAt}));
+}
+
+/** Returns the days until the entry is purged, rounded up and at least 1. */
+export function getRemainingDayCount({deletedAt}: DeletedEntry, now: number): number {
+  return Math.max(1, Math.ceil((deletedAt + RETENTION_MS - now) / millisecondsInDay));
 }
 
 async function purgeEntries(journal: Journal, condition: SQL): Promise<void> {

@@ -1,17 +1,11 @@
 import {extractEntryTerms} from '@hitherto/domain/insights/extractEntryTerms';
-import {and, eq} from 'drizzle-orm/sql';
+import {and, eq, isNull} from 'drizzle-orm/sql';
+import {getTableColumns} from 'drizzle-orm/utils';
 import {addToSearchIndex, removeFromSearchIndex} from '@/features/search/searchIndex';
+import {searchSourceColumns} from '@/features/search/searchSources';
 import type {Queries} from '@/lib/database/database';
 import {entryTerms} from '@/lib/database/schema/insights';
-import {entries, entryTags, media} from '@/lib/database/schema/journal';
-
-async function listTranscripts(db: Queries, entryId: string): Promise<string[]> {
-  const rows = await db
-    .select({transcript: media.transcript})
-    .from(media)
-    .where(and(eq(media.entryId, entryId), eq(media.isDraft, false)));
-  return rows.flatMap(({transcript}) => transcript ?? []);
-}
+import {entries, entryTags} from '@/lib/database/schema/journal';
 
 /**
  * Rebuilds every row derived from an entry; a deleted entry has none. Call it in the transaction
@@ -22,8 +16,12 @@ export async function updateEntryIndexes(db: Queries, entryId: string): Promise<
   await db.delete(entryTerms).where(eq(entryTerms.entryId, entryId));
   await removeFromSearchIndex(db, entryId);
 
-  const entry = await db.select().from(entries).where(eq(entries.id, entryId)).get();
-  if (!entry || entry.deletedAt !== null) return;
+  const entry = await db
+    .select({...getTableColumns(entries), ...searchSourceColumns})
+    .from(entries)
+    .where(and(eq(entries.id, entryId), isNull(entries.deletedAt)))
+    .get();
+  if (!entry) return;
 
   const {tags, occurredAt, createdAt, kind, status, collectionId} = entry;
   if (tags.length > 0) {
@@ -33,7 +31,7 @@ export async function updateEntryIndexes(db: Queries, entryId: string): Promise<
         tags.map((tag) => ({entryId, tag, occurredAt, createdAt, kind, status, collectionId})),
       );
   }
-  await addToSearchIndex(db, entryId);
-  const transcripts = await listTranscripts(db, entryId);
-  await db.insert(entryTerms).values({entryId, terms: extractEntryTerms({...entry, transcripts})});
+  await addToSearchIndex(db, entry);
+  const terms = extractEntryTerms({...entry, transcripts: [entry.transcripts]});
+  await db.insert(entryTerms).values({entryId, terms});
 }

@@ -27,6 +27,10 @@ export interface EntryFilter {
   entryIds?: string[];
 }
 
+export function hasActiveFilter(filter: EntryFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}
+
 /** The last entry of the previous page. */
 export type EntryCursor = Pick<Entry, 'occurredAt' | 'createdAt' | 'id'>;
 
@@ -37,20 +41,20 @@ export interface EntrySummary
   audioDurationSec: number | null;
 }
 
-const SAVED_MEDIA = sql.raw('from media where media.entry_id = entries.id and not media.is_draft');
+const SAVED_MEDIA = 'from media where media.entry_id = entries.id and not media.is_draft';
 
-export const entrySummaryColumns = {
-  id: entries.id,
-  kind: entries.kind,
-  status: entries.status,
-  title: entries.title,
-  occurredAt: entries.occurredAt,
-  createdAt: entries.createdAt,
-  scriptureRefs: entries.scriptureRefs,
-  excerpt: sql<string>`substr(${entries.body}, 1, ${EXCERPT_LENGTH})`,
-  imageCount: sql<number>`(select count(*) ${SAVED_MEDIA} and media.type = 'image')`,
-  audioDurationSec: sql<number | null>`(select sum(media.duration_sec) ${SAVED_MEDIA})`,
-};
+/** One JSON column, because parsing it is several times faster than mapping ten columns a row. */
+export const entrySummaryColumn = sql
+  .raw(
+    `json_object(
+      'id', id, 'kind', kind, 'status', status, 'title', title,
+      'occurredAt', occurred_at, 'createdAt', created_at,
+      'scriptureRefs', json(scripture_refs),
+      'excerpt', substr(body, 1, ${EXCERPT_LENGTH}),
+      'imageCount', (select count(*) ${SAVED_MEDIA} and media.type = 'image'),
+      'audioDurationSec', (select sum(media.duration_sec) ${SAVED_MEDIA}))`,
+  )
+  .mapWith((json: string): EntrySummary => JSON.parse(json));
 
 interface PageRequest {
   filter: EntryFilter;
@@ -84,12 +88,13 @@ function selectPageIds(db: Queries, {filter, cursor, createCondition}: PageReque
     .getSQL();
 }
 
-export function selectEntryPage(db: Queries, request: PageRequest): Promise<EntrySummary[]> {
-  return db
-    .select(entrySummaryColumns)
+export async function selectEntryPage(db: Queries, request: PageRequest): Promise<EntrySummary[]> {
+  const rows = await db
+    .select({summary: entrySummaryColumn})
     .from(entries)
     .where(sql`${entries.id} in (${selectPageIds(db, request)})`)
     .orderBy(desc(entries.occurredAt), desc(entries.createdAt), desc(entries.id));
+  return rows.map(({summary}) => summary);
 }
 
 /** Returns one page, newest first. */

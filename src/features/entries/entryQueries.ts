@@ -4,18 +4,11 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type {Table} from 'drizzle-orm/table';
 import {useJournal, useJournalQuery} from '@/context/journal';
-import {entries, type Entry, entryTags, media} from '@/lib/database/schema/journal';
-import {searchDocuments} from '@/lib/database/schema/search';
+import {entries, type Entry, entryTags} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
-import {
-  countEntries,
-  ENTRY_PAGE_SIZE,
-  type EntryCounts,
-  type EntryCursor,
-  type EntrySummary,
-  listTags,
-} from './entryListRepository';
+import {countEntries, ENTRY_PAGE_SIZE, type EntryCounts, listTags} from './entryListRepository';
 import {getEntry} from './entryRepository';
 
 export function useEntry(entryId: string): UseQueryResult<Entry | null> {
@@ -30,19 +23,21 @@ export function useTags(): UseQueryResult<{tag: string; entryCount: number}[]> {
   return useJournalQuery(['tags'], [entryTags], listTags);
 }
 
-export function useEntryPages<Item extends EntrySummary>(
+/** Like `useJournalQuery`, a page at a time. `cursor` is the last item of the previous page. */
+export function useEntryPages<Item>(
   queryKey: QueryKey,
-  loadPage: (journal: Journal, cursor: EntryCursor | null) => Promise<Item[]>,
+  tables: Table[],
+  loadPage: (journal: Journal, cursor: Item | null) => Promise<Item[]>,
 ): UseInfiniteQueryResult<Item[]> {
   const journal = useJournal();
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({pageParam}) => loadPage(journal, pageParam),
-    initialPageParam: null as EntryCursor | null,
+    queryFn: ({pageParam}) => loadPage(journal, pageParam as Item | null),
+    initialPageParam: null as Item | null,
     getNextPageParam: (page) => (page.length === ENTRY_PAGE_SIZE ? page.at(-1) : null),
     select: ({pages}) => pages.flat(),
     // Keeping the last rows stops the list from flashing a skeleton when the filter changes.
     placeholderData: (previousData) => previousData,
-    meta: {tables: [entries, media, searchDocuments]},
+    meta: {tables},
   });
 }

@@ -16,9 +16,7 @@ import {collections, drafts, entries, type Entry, media} from '@/lib/database/sc
 import type {Journal} from '@/lib/journal';
 import {updateEntryIndexes} from './entryIndexes';
 
-export type EntryChanges = Partial<
-  Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'>
->;
+type EntryChanges = Partial<Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'>>;
 
 /** Finds deleted entries too. */
 export function selectEntry(db: Queries, entryId: string): Promise<Entry | undefined> {
@@ -37,6 +35,21 @@ export async function getEntry(journal: Journal, entryId: string): Promise<Entry
   return entry ?? null;
 }
 
+async function writeChangedFields(
+  db: Queries,
+  entry: Entry,
+  changes: EntryChanges,
+  now: number,
+): Promise<void> {
+  const changedFields = getChangedFields(entry, changes);
+  if (Object.keys(changedFields).length === 0) return;
+  const fieldUpdatedAt = stampFields(entry.fieldUpdatedAt, changedFields, now);
+  await db
+    .update(entries)
+    .set({...changedFields, fieldUpdatedAt, updatedAt: now})
+    .where(eq(entries.id, entry.id));
+}
+
 /**
  * Writes and stamps the fields that differ, and returns the entry as it was.
  * The caller runs `updateEntryIndexes` if a listed or searchable field may have changed.
@@ -49,15 +62,7 @@ export async function updateEntryRow(
 ): Promise<Entry> {
   const entry = await selectEntry(db, entryId);
   if (!entry) throw new Error(`entryId ${entryId} does not exist`);
-
-  const changedFields = getChangedFields(entry, changes);
-  if (Object.keys(changedFields).length > 0) {
-    const fieldUpdatedAt = stampFields(entry.fieldUpdatedAt, changedFields, now);
-    await db
-      .update(entries)
-      .set({...changedFields, fieldUpdatedAt, updatedAt: now})
-      .where(eq(entries.id, entryId));
-  }
+  await writeChangedFields(db, entry, changes, now);
   return entry;
 }
 
@@ -105,7 +110,7 @@ export async function saveEntry(
       collectionId: await resolveCollectionId(db, parsedContent.collectionId),
     };
     const previous = await selectEntry(db, entryId);
-    if (previous) await updateEntryRow(db, entryId, content, now);
+    if (previous) await writeChangedFields(db, previous, content, now);
     else await insertEntryRow(db, entryId, content, now);
 
     const fromStatus = previous?.status ?? 'needs_prayer';

@@ -8,18 +8,10 @@ import {Divider, Row} from '@/components/ui/Layout';
 import {Quotation} from '@/components/ui/Quotation';
 import {useToday} from '@/context/journal';
 import {KIND_APPEARANCE} from '@/features/entries/entryAppearance';
-import {KindLabel} from '@/features/entries/EntryBadges';
+import {CardCaption, EntryCardHeading} from '@/features/entries/EntryBadges';
 import {formatShortDate} from '@/lib/formatting';
 import {formatElapsedTime} from './followUpFormatting';
 import type {FulfilledEntry} from './fulfilledEntryRepository';
-
-function DateCaption({date}: {date: string}): ReactElement {
-  return (
-    <AppText variant="captionStrong" color="textTertiary" style={{flexShrink: 0}}>
-      {formatShortDate(date, useToday())}
-    </AppText>
-  );
-}
 
 function getTimeBetweenText({occurredAt, fulfilledAt}: FulfilledEntry): string {
   if (!fulfilledAt) return 'Fulfilled';
@@ -29,6 +21,7 @@ function getTimeBetweenText({occurredAt, fulfilledAt}: FulfilledEntry): string {
 
 export function FulfilledEntryCard({entry}: {entry: FulfilledEntry}): ReactElement {
   const {id, kind, title, excerpt, occurredAt, fulfilledAt, outcome} = entry;
+  const today = useToday();
   const timeBetweenText = getTimeBetweenText(entry);
 
   return (
@@ -36,10 +29,7 @@ export function FulfilledEntryCard({entry}: {entry: FulfilledEntry}): ReactEleme
       label={[title, timeBetweenText, outcome].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/entries/${id}`)}
     >
-      <Row isSpaceBetween>
-        <KindLabel kind={kind} />
-        <DateCaption date={occurredAt} />
-      </Row>
+      <EntryCardHeading kind={kind} caption={formatShortDate(occurredAt, today)} />
       <AppText variant="cardTitle" numberOfLines={2}>
         {title}
       </AppText>
@@ -51,7 +41,7 @@ export function FulfilledEntryCard({entry}: {entry: FulfilledEntry}): ReactEleme
       <Divider />
       <Row isSpaceBetween isWrapping>
         <Badge text={timeBetweenText} icon="checkmark-circle" color="fulfilled" />
-        {fulfilledAt && <DateCaption date={fulfilledAt} />}
+        {fulfilledAt && <CardCaption text={formatShortDate(fulfilledAt, today)} />}
       </Row>
       <AppText color={outcome ? 'text' : 'textTertiary'} numberOfLines={5}>
         {outcome ? normalizeLine(outcome) : 'Open this entry to tell what happened.'}

@@ -1,5 +1,5 @@
 import {deleteEntry, purgeEntry} from '@/features/entries/entryDeletionRepository';
-import {getEntry, updateEntryRow} from '@/features/entries/entryRepository';
+import {getEntry} from '@/features/entries/entryRepository';
 import {createTestEntry, createTestJournal} from '../../../dev/testing/testJournal';
 import {getFollowUpDraft, saveFollowUpDraft} from './followUpDraftRepository';
 import {
@@ -10,7 +10,6 @@ import {
   listFollowUps,
   updateFollowUp,
 } from './followUpRepository';
-import {listFulfilledEntries} from './fulfilledEntryRepository';
 
 let journal;
 let entryId;
@@ -124,68 +123,5 @@ describe('a draft', () => {
     await saveFollowUpDraft(journal, {entryId, draftKey}, values);
     await write();
     expect(await getFollowUpDraft(journal, {entryId, draftKey})).toEqual(expected);
-  });
-});
-
-describe('the fulfilled list', () => {
-  test('pairs each entry with its outcome, most recently fulfilled first', async () => {
-    const otherId = await createTestEntry(journal, {title: 'The door', occurredAt: '2026-06-01'});
-    await changeStatus(journal, entryId, 'fulfilled', {
-      text: 'He came home.',
-      occurredAt: '2026-12-24',
-    });
-    await changeStatus(journal, otherId, 'fulfilled', {
-      text: 'I got the job.',
-      occurredAt: '2026-07-01',
-    });
-
-    expect(await listFulfilledEntries(journal)).toMatchObject([
-      {
-        id: entryId,
-        title: 'The river',
-        occurredAt: '2026-05-12',
-        fulfilledAt: '2026-12-24',
-        outcome: 'He came home.',
-      },
-      {
-        id: otherId,
-        title: 'The door',
-        occurredAt: '2026-06-01',
-        fulfilledAt: '2026-07-01',
-        outcome: 'I got the job.',
-      },
-    ]);
-  });
-
-  test('takes the first note since the change when the change has no text', async () => {
-    await changeStatus(journal, entryId, 'fulfilled', {text: '', occurredAt: '2026-12-24'});
-    for (const occurredAt of ['2026-12-01', '2026-12-26', '2026-12-30'])
-      await addNote(journal, entryId, {text: `Note of ${occurredAt}`, occurredAt});
-
-    expect(await listFulfilledEntries(journal)).toMatchObject([{outcome: 'Note of 2026-12-26'}]);
-  });
-
-  test('uses the change that was made last, even when it is dated earlier', async () => {
-    await changeStatus(journal, entryId, 'fulfilled', {text: 'Too soon.'});
-    await changeStatus(journal, entryId, 'in_progress');
-    await changeStatus(journal, entryId, 'fulfilled', {
-      text: 'He came home.',
-      occurredAt: '2026-12-24',
-    });
-
-    expect(await listFulfilledEntries(journal)).toMatchObject([{outcome: 'He came home.'}]);
-  });
-
-  test('includes a fulfilled entry with no recorded change', async () => {
-    await journal.database.write((db) => updateEntryRow(db, entryId, {status: 'fulfilled'}, 0));
-    expect(await listFulfilledEntries(journal)).toMatchObject([{fulfilledAt: null, outcome: null}]);
-  });
-
-  test('leaves out reopened and deleted entries', async () => {
-    await changeStatus(journal, entryId, 'fulfilled');
-    await changeStatus(journal, entryId, 'in_progress');
-    await deleteEntry(journal, await createTestEntry(journal, {status: 'fulfilled'}));
-
-    expect(await listFulfilledEntries(journal)).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import type {CalendarDate} from '@hitherto/domain/dates/calendarDate';
-import {and, desc, eq, isNull, sql} from 'drizzle-orm/sql';
-import {alias} from 'drizzle-orm/sqlite-core';
-import {entries, type Entry, followUps} from '@/lib/database/schema/journal';
+import {and, desc, eq, inArray, isNull, type SQL, sql} from 'drizzle-orm/sql';
+import {ENTRY_PAGE_SIZE} from '@/features/entries/entryListRepository';
+import {entries, type Entry} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
 
 const EXCERPT_LENGTH = 400;
@@ -14,22 +14,42 @@ export interface FulfilledEntry extends Pick<Entry, 'id' | 'kind' | 'title' | 'o
   outcome: string | null;
 }
 
-const fulfillment = alias(followUps, 'fulfillment');
+/** The literal status lets SQLite use the partial index `follow_ups_by_fulfillment`. */
+const LAST_FULFILLMENT = sql.raw(`
+  from follow_ups where entry_id = entries.id and to_status = 'fulfilled'
+  order by created_at desc, rowid desc limit 1`);
+const FULFILLMENT_DATE = sql<CalendarDate | null>`(select occurred_at ${LAST_FULFILLMENT})`;
+const FIRST_NOTE_TEXT = sql`(
+  select text from follow_ups
+  where entry_id = entries.id and kind = 'note' and occurred_at >= ${FULFILLMENT_DATE}
+  order by occurred_at, created_at limit 1)`;
+const OUTCOME_TEXT = sql`coalesce((select nullif(text, '') ${LAST_FULFILLMENT}), ${FIRST_NOTE_TEXT})`;
+const SORT_DATE = sql`coalesce(${FULFILLMENT_DATE}, ${entries.occurredAt})`;
 
-/** Returns the fulfilled entries, most recently fulfilled first. */
-export function listFulfilledEntries(journal: Journal): Promise<FulfilledEntry[]> {
+function matchAfterCursor({fulfilledAt, occurredAt, id}: FulfilledEntry): SQL {
+  return sql`(${SORT_DATE}, ${entries.id}) < (${fulfilledAt ?? occurredAt}, ${id})`;
+}
+
+/** Returns one page of the fulfilled entries, most recently fulfilled first. */
+export function listFulfilledEntries(
+  journal: Journal,
+  cursor: FulfilledEntry | null = null,
+): Promise<FulfilledEntry[]> {
+  const order = [desc(SORT_DATE), desc(entries.id)];
   return journal.database.read((db) => {
-    const lastFulfillmentId = db
-      .select({id: followUps.id})
-      .from(followUps)
-      .where(and(eq(followUps.entryId, entries.id), eq(followUps.toStatus, 'fulfilled')))
-      .orderBy(desc(followUps.createdAt), desc(sql`${followUps}.rowid`))
-      .limit(1);
-    const firstNoteText = sql`(
-      select text from follow_ups
-      where entry_id = entries.id and kind = 'note' and occurred_at >= fulfillment.occurred_at
-      order by occurred_at, created_at limit 1)`;
-    const outcomeText = sql`coalesce(nullif(${fulfillment.text}, ''), ${firstNoteText})`;
+    // Sorting the ids from indexes alone leaves the text of every other entry unread.
+    const pageIds = db
+      .select({id: entries.id})
+      .from(entries)
+      .where(
+        and(
+          eq(entries.status, 'fulfilled'),
+          isNull(entries.deletedAt),
+          cursor ? matchAfterCursor(cursor) : undefined,
+        ),
+      )
+      .orderBy(...order)
+      .limit(ENTRY_PAGE_SIZE);
 
     return db
       .select({
@@ -38,12 +58,11 @@ export function listFulfilledEntries(journal: Journal): Promise<FulfilledEntry[]
         title: entries.title,
         occurredAt: entries.occurredAt,
         excerpt: sql<string>`substr(${entries.body}, 1, ${EXCERPT_LENGTH})`,
-        fulfilledAt: fulfillment.occurredAt,
-        outcome: sql<string | null>`substr(${outcomeText}, 1, ${EXCERPT_LENGTH})`,
+        fulfilledAt: FULFILLMENT_DATE,
+        outcome: sql<string | null>`substr(${OUTCOME_TEXT}, 1, ${EXCERPT_LENGTH})`,
       })
       .from(entries)
-      .leftJoin(fulfillment, eq(fulfillment.id, lastFulfillmentId))
-      .where(and(eq(entries.status, 'fulfilled'), isNull(entries.deletedAt)))
-      .orderBy(desc(sql`coalesce(${fulfillment.occurredAt}, ${entries.occurredAt})`), entries.id);
+      .where(inArray(entries.id, pageIds))
+      .orderBy(...order);
   });
 }

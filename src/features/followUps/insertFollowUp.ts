@@ -3,7 +3,7 @@ import type {Queries} from '@/lib/database/database';
 import {type FollowUp, followUps} from '@/lib/database/schema/journal';
 import {getToday, type Journal} from '@/lib/journal';
 
-export type NewFollowUp = Pick<FollowUp, 'entryId' | 'kind'> &
+type NewFollowUp = Pick<FollowUp, 'entryId' | 'kind'> &
   Partial<Pick<FollowUp, 'text' | 'occurredAt' | 'fromStatus' | 'toStatus'>>;
 
 /** Returns the new id. `occurredAt` defaults to today. */

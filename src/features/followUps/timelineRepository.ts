@@ -10,7 +10,7 @@ export const TIMELINE_PAGE_SIZE = 10;
 type SortKey = Pick<FollowUp, 'occurredAt' | 'createdAt'>;
 
 /** From `start`, inclusive, to `end`, exclusive. */
-export interface SortKeyRange {
+interface SortKeyRange {
   start: SortKey;
   end: SortKey;
 }

@@ -5,13 +5,9 @@ import {FocusedStatusBar} from '@/components/ui/FocusedStatusBar';
 import {useTheme} from '@/context/theme';
 import {BackupReminder} from '@/features/backup/BackupReminder';
 import {DraftNotices} from '@/features/editor/DraftNotices';
-import {
-  EntryFilterChips,
-  hasActiveFilter,
-  NoFilterResults,
-} from '@/features/entries/EntryFilterChips';
+import {EntryFilterChips, NoFilterResults} from '@/features/entries/EntryFilterChips';
 import {EntryList} from '@/features/entries/EntryList';
-import type {EntryFilter} from '@/features/entries/entryListRepository';
+import {type EntryFilter, hasActiveFilter} from '@/features/entries/entryListRepository';
 import {useEntryCounts} from '@/features/entries/entryQueries';
 import {ResurfacingCard} from '@/features/resurfacing/ResurfacingCard';
 import {spacing} from '@/styles/tokens';

@@ -1,4 +1,5 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {router} from 'expo-router';
 import {createCollection} from '@/features/collections/collectionRepository';
 import {deleteEntry, listDeletedEntries} from '@/features/entries/entryDeletionRepository';
 import {
@@ -7,11 +8,16 @@ import {
   launchSignedIn,
   openTab,
   pressControl,
+  waitForRemoval,
 } from '../../../dev/testing/renderApp';
 import {createTestEntry} from '../../../dev/testing/testJournal';
 
 async function createTwoEntries(journal) {
-  await createTestEntry(journal, {title: 'The river', occurredAt: '2023-01-01'}, 'river');
+  await createTestEntry(
+    journal,
+    {title: 'The river', occurredAt: '2023-01-01', tags: ['water']},
+    'river',
+  );
   await createTestEntry(journal, {
     title: 'The lamps',
     body: 'Along the harbor wall',
@@ -22,8 +28,6 @@ async function createTwoEntries(journal) {
 
 const launchWithEntries = (initialUrl) => launchSignedIn({initialUrl, arrange: createTwoEntries});
 const findCard = (title) => screen.findByRole('button', {name: new RegExp(`^${title},`)});
-const waitForRemoval = (text) =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test('groups entries under their month', async () => {
   await launchWithEntries();
@@ -36,6 +40,31 @@ test('filters by status', async () => {
   await chooseOption('Fulfilled');
   await waitForRemoval('The river');
   expect(await findCard('The lamps')).toBeVisible();
+});
+
+test('finds a rare tag among many by typing', async () => {
+  await launchSignedIn({
+    async arrange(journal) {
+      await createTwoEntries(journal);
+      for (const prefix of ['a', 'b']) {
+        const tags = Array.from({length: 15}, (_value, index) => `${prefix}${index}`);
+        await createTestEntry(journal, {title: 'Tagged', tags});
+      }
+    },
+  });
+  await pressControl('Filter by tag');
+  await screen.findByText('Type above to find 1 more.');
+  await fillField('Find a tag', 'WAT');
+  await chooseOption('water');
+  await waitForRemoval('Tagged');
+  expect(await findCard('The river')).toBeVisible();
+});
+
+test('opens the entries of a tag from an entry', async () => {
+  await launchWithEntries('/entries/river');
+  await pressControl('Entries tagged water');
+  expect(await findCard('The river')).toBeVisible();
+  expect(screen.queryByText('The lamps')).not.toBeOnTheScreen();
 });
 
 test('offers to clear filters that match nothing', async () => {
@@ -143,6 +172,18 @@ describe('collections', () => {
     await fillField('Collection name', 'Household');
     await pressControl('Rename');
     expect(await screen.findByRole('heading', {name: 'Household'})).toBeVisible();
+  });
+
+  test('keeps showing a deleted one until its screen has closed', async () => {
+    await launchWithCollection();
+    await pressControl('Family');
+    await pressControl('More actions');
+    await pressControl('Delete collection');
+    // Stands for the closing animation, during which the screen is still mounted.
+    jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
+    await pressControl('Delete');
+    await screen.findByText('No collections yet', {includeHiddenElements: true});
+    expect(screen.getByRole('heading', {name: 'Family'})).toBeVisible();
   });
 
   test('deletes one and keeps its entries', async () => {

@@ -3,7 +3,7 @@ import {extractSearchTerms} from '@hitherto/domain/search/searchTerms';
 import {and, eq, sql} from 'drizzle-orm/sql';
 import type {Queries} from '@/lib/database/database';
 import {searchDocuments, searchPostings} from '@/lib/database/schema/search';
-import {listSearchSources} from './searchSources';
+import {getSearchTexts, type SearchSource} from './searchSources';
 
 /** Names each verse of a range, so that `3:16` finds John 3:14–18. */
 function listVerseNumbers({chapter, verseStart, verseEnd}: ScriptureRef): string[] {
@@ -21,15 +21,16 @@ export async function removeFromSearchIndex(db: Queries, entryId: string): Promi
   await db.delete(searchPostings).where(and(isOwnTerm, eq(searchPostings.documentId, document.id)));
 }
 
-export async function addToSearchIndex(db: Queries, entryId: string): Promise<void> {
-  const [source] = await listSearchSources(db, [entryId]);
-  if (!source) return;
+export async function addToSearchIndex(db: Queries, source: SearchSource): Promise<void> {
   const terms = extractSearchTerms(
-    [...Object.values(source.texts), ...source.scriptureRefs.flatMap(listVerseNumbers)].join('\n'),
+    [
+      ...Object.values(getSearchTexts(source)),
+      ...source.scriptureRefs.flatMap(listVerseNumbers),
+    ].join('\n'),
   );
   const {id} = await db
     .insert(searchDocuments)
-    .values({entryId, terms})
+    .values({entryId: source.id, terms})
     .returning({id: searchDocuments.id})
     .get();
   await db

@@ -24,6 +24,8 @@ describe.each([
   ['市', '我梦见一条河流过城市', '市'],
   ["God's", 'In God’s time', 'God’s'],
   ['gods', 'In God’s time', 'God’s'],
+  ['eau', 'Dans l’eau vive', 'eau'],
+  ['obrien', "With O'Brien", "O'Brien"],
   ['harv', 'A great Harvest', 'Harv'],
   ['3:16', 'Read 3:16 again', '3:16'],
   ['%', 'Give 10% away', '%'],
@@ -98,6 +100,17 @@ test('combines with the filters', async () => {
   await createTestEntry(journal, {kind: 'dream', tags: ['water']});
   const entryId = await createTestEntry(journal, {kind: 'vision', tags: ['water']});
   expect(await searchIds('river', {kind: 'vision', tag: 'water'})).toEqual([entryId]);
+});
+
+test('lists what the filters match when the query is blank', async () => {
+  await createTestEntry(journal);
+  const entryId = await createTestEntry(journal, {tags: ['water']});
+  expect(await searchIds(' ', {tag: 'water'})).toEqual([entryId]);
+});
+
+test('finds nothing for a blank query with no filter', async () => {
+  await createTestEntry(journal);
+  expect(await searchIds(' ')).toEqual([]);
 });
 
 test('forgets text that an edit removed', async () => {

@@ -3,16 +3,24 @@ import {
   type MatchRange,
   parseSearchQuery,
 } from '@hitherto/domain/search/searchTerms';
-import {type SQL, sql, type SQLWrapper} from 'drizzle-orm/sql';
+import {inArray, type SQL, sql, type SQLWrapper} from 'drizzle-orm/sql';
 import {
   type EntryCursor,
   type EntryFilter,
   type EntrySummary,
+  hasActiveFilter,
+  listEntries,
   selectEntryPage,
 } from '@/features/entries/entryListRepository';
 import type {Queries} from '@/lib/database/database';
+import {entries} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
-import {listSearchSources, type SearchField, type SearchSource} from './searchSources';
+import {
+  getSearchTexts,
+  type SearchField,
+  type SearchSource,
+  searchSourceColumns,
+} from './searchSources';
 
 /** A longer query is pasted text, and its first terms already identify the entry. */
 const MAX_QUERY_TERM_COUNT = 50;
@@ -76,8 +84,9 @@ function createResult(
   source: SearchSource | undefined,
   findMatches: (text: string) => MatchRange[],
 ): SearchResult {
+  const texts = source && getSearchTexts(source);
   for (const field of SNIPPET_FIELDS) {
-    const text = source?.texts[field].normalize('NFC');
+    const text = texts?.[field].normalize('NFC');
     const [match] = text ? findMatches(text) : [];
     if (text && match)
       return {...entry, matchedField: field, excerpt: cutSnippet(text, match.start)};
@@ -85,7 +94,10 @@ function createResult(
   return {...entry, matchedField: 'title'};
 }
 
-/** Returns one page of the entries that match every word of `queryText`, newest first. */
+/**
+ * Returns one page of the entries that match `filter` and every word of `queryText`, newest first.
+ * With neither a word nor a filter, it returns none.
+ */
 export async function searchEntries(
   journal: Journal,
   queryText: string,
@@ -93,7 +105,10 @@ export async function searchEntries(
   cursor: EntryCursor | null = null,
 ): Promise<SearchResult[]> {
   const terms = parseSearchQuery(queryText).slice(0, MAX_QUERY_TERM_COUNT);
-  if (terms.length === 0) return [];
+  if (terms.length === 0) {
+    const page = hasActiveFilter(filter) ? await listEntries(journal, filter, cursor) : [];
+    return page.map((entry) => ({...entry, matchedField: 'body'}));
+  }
 
   return journal.database.read(async (db) => {
     const rareTerm = await findRareTerm(db, terms);
@@ -102,15 +117,16 @@ export async function searchEntries(
       cursor,
       createCondition: (entryId) => createSearchCondition(entryId, terms, rareTerm),
     });
-    const sources = await listSearchSources(
-      db,
-      page.map(({id}) => id),
-    );
+    const pageIds = page.map(({id}) => id);
+    const sources = await db
+      .select(searchSourceColumns)
+      .from(entries)
+      .where(inArray(entries.id, pageIds));
     const findMatches = createMatchFinder(queryText);
     return page.map((entry) =>
       createResult(
         entry,
-        sources.find(({entryId}) => entryId === entry.id),
+        sources.find(({id}) => id === entry.id),
         findMatches,
       ),
     );

@@ -8,6 +8,7 @@ const UNSPACED_RUN_PATTERN = new RegExp(`[${UNSPACED}]+`, 'g');
 const IGNORED_PATTERN = new RegExp(IGNORED, 'g');
 const WORD_PATTERN = /\d+:\d+|[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOL_PATTERN = /[^\p{L}\p{N}\p{M}\s]/gu;
+const ELIDED_WORD_PATTERN = /'[\p{L}\p{M}]{3,}/gu;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 // Characters that Unicode does not decompose into their plain form.
@@ -51,7 +52,9 @@ function splitText(text: string): {words: string[]; symbols: string[]} {
 
 /** Returns the distinct terms under which `text` is indexed. */
 export function extractSearchTerms(text: string): string[] {
-  const {words, symbols} = splitText(text);
+  // "l’eau" and "O’Brien" are also found by the word after the apostrophe.
+  const elidedWords = text.replace(/[’ʼ]/g, "'").match(ELIDED_WORD_PATTERN) ?? [];
+  const {words, symbols} = splitText([text, ...elidedWords].join(' '));
   return [...words, ...symbols];
 }
 
