@@ -33,6 +33,12 @@ export function EmptyJournal(): ReactElement {
           />
           <Button label="Record" icon="mic" variant="outline" isFlexible onPress={recordNewEntry} />
         </Row>
+        <Button
+          label="Restore a backup or import"
+          variant="text"
+          isCompact
+          onPress={() => router.navigate('/restore')}
+        />
       </EmptyState>
     </Column>
   );
