@@ -1,37 +1,45 @@
 import {extractEntryTerms} from '@hitherto/domain/insights/extractEntryTerms';
-import {and, eq, isNull} from 'drizzle-orm/sql';
+import {inArray} from 'drizzle-orm/sql';
 import {getTableColumns} from 'drizzle-orm/utils';
 import {addToSearchIndex, removeFromSearchIndex} from '@/features/search/searchIndex';
-import {searchSourceColumns} from '@/features/search/searchSources';
+import {type SearchSource, searchSourceColumns} from '@/features/search/searchSources';
 import type {Queries} from '@/lib/database/database';
 import {entryTerms} from '@/lib/database/schema/insights';
-import {entries, entryTags} from '@/lib/database/schema/journal';
+import {entries, type Entry, entryTags} from '@/lib/database/schema/journal';
+
+async function insertTags(db: Queries, rows: Entry[]): Promise<void> {
+  const tagRows = rows.flatMap(({id, tags, occurredAt, createdAt, kind, status, collectionId}) =>
+    tags.map((tag) => ({entryId: id, tag, occurredAt, createdAt, kind, status, collectionId})),
+  );
+  if (tagRows.length > 0) await db.insert(entryTags).values(tagRows);
+}
+
+async function insertTerms(db: Queries, sources: SearchSource[]): Promise<void> {
+  const termRows = sources.map((source) => ({
+    entryId: source.id,
+    terms: extractEntryTerms({...source, transcripts: [source.transcripts]}),
+  }));
+  await db.insert(entryTerms).values(termRows);
+}
 
 /**
- * Rebuilds every row derived from an entry; a deleted entry has none. Call it in the transaction
- * that changes the entry's content, status, transcripts or follow-up text.
+ * Rebuilds every row derived from the entries; a deleted entry has none. Call it in the transaction
+ * that changes an entry's content, status, transcripts or follow-up text.
  */
-export async function updateEntryIndexes(db: Queries, entryId: string): Promise<void> {
-  await db.delete(entryTags).where(eq(entryTags.entryId, entryId));
-  await db.delete(entryTerms).where(eq(entryTerms.entryId, entryId));
-  await removeFromSearchIndex(db, entryId);
+export async function updateEntryIndexes(db: Queries, ...entryIds: string[]): Promise<void> {
+  await db.delete(entryTags).where(inArray(entryTags.entryId, entryIds));
+  await db.delete(entryTerms).where(inArray(entryTerms.entryId, entryIds));
+  await removeFromSearchIndex(db, entryIds);
 
-  const entry = await db
+  // With `deletedAt` in the condition, SQLite would scan an index instead of seeking by id.
+  const allRows = await db
     .select({...getTableColumns(entries), ...searchSourceColumns})
     .from(entries)
-    .where(and(eq(entries.id, entryId), isNull(entries.deletedAt)))
-    .get();
-  if (!entry) return;
+    .where(inArray(entries.id, entryIds));
+  const rows = allRows.filter(({deletedAt}) => deletedAt === null);
+  if (rows.length === 0) return;
 
-  const {tags, occurredAt, createdAt, kind, status, collectionId} = entry;
-  if (tags.length > 0) {
-    await db
-      .insert(entryTags)
-      .values(
-        tags.map((tag) => ({entryId, tag, occurredAt, createdAt, kind, status, collectionId})),
-      );
-  }
-  await addToSearchIndex(db, entry);
-  const terms = extractEntryTerms({...entry, transcripts: [entry.transcripts]});
-  await db.insert(entryTerms).values({entryId, terms});
+  await insertTags(db, rows);
+  await insertTerms(db, rows);
+  await addToSearchIndex(db, rows);
 }

@@ -1,6 +1,6 @@
 import type {ScriptureRef} from '@hitherto/domain/scripture/scriptureRef';
 import {extractSearchTerms} from '@hitherto/domain/search/searchTerms';
-import {and, eq, sql} from 'drizzle-orm/sql';
+import {inArray, type SQL, sql} from 'drizzle-orm/sql';
 import type {Queries} from '@/lib/database/database';
 import {searchDocuments, searchPostings} from '@/lib/database/schema/search';
 import {getSearchTexts, type SearchSource} from './searchSources';
@@ -11,29 +11,32 @@ function listVerseNumbers({chapter, verseStart, verseEnd}: ScriptureRef): string
   return Array.from({length: verseCount}, (_value, index) => `${chapter}:${verseStart + index}`);
 }
 
-export async function removeFromSearchIndex(db: Queries, entryId: string): Promise<void> {
-  const [document] = await db
-    .delete(searchDocuments)
-    .where(eq(searchDocuments.entryId, entryId))
-    .returning();
-  if (!document) return;
-  const isOwnTerm = sql`${searchPostings.term} in (select value from json_each(${JSON.stringify(document.terms)}))`;
-  await db.delete(searchPostings).where(and(isOwnTerm, eq(searchPostings.documentId, document.id)));
+function extractSourceTerms(source: SearchSource): string[] {
+  const verseNumbers = source.scriptureRefs.flatMap(listVerseNumbers);
+  return extractSearchTerms([...Object.values(getSearchTexts(source)), ...verseNumbers].join('\n'));
 }
 
-export async function addToSearchIndex(db: Queries, source: SearchSource): Promise<void> {
-  const terms = extractSearchTerms(
-    [
-      ...Object.values(getSearchTexts(source)),
-      ...source.scriptureRefs.flatMap(listVerseNumbers),
-    ].join('\n'),
-  );
-  const {id} = await db
-    .insert(searchDocuments)
-    .values({entryId: source.id, terms})
-    .returning({id: searchDocuments.id})
-    .get();
+/** Selects the `search_postings` rows of the entries' documents, in primary key order. */
+function selectPostings(entryIds: string[]): SQL {
+  return sql`select distinct value, ${searchDocuments.id}
+    from ${searchDocuments}, json_each(${searchDocuments.terms})
+    where ${inArray(searchDocuments.entryId, entryIds)} order by 1, 2`;
+}
+
+export async function removeFromSearchIndex(db: Queries, entryIds: string[]): Promise<void> {
+  const {term, documentId} = searchPostings;
   await db
-    .insert(searchPostings)
-    .select(sql`select distinct value, ${id} from json_each(${JSON.stringify(terms)})`);
+    .delete(searchPostings)
+    .where(sql`(${term}, ${documentId}) in (${selectPostings(entryIds)})`);
+  await db.delete(searchDocuments).where(inArray(searchDocuments.entryId, entryIds));
+}
+
+/** `sources` must not be empty. */
+export async function addToSearchIndex(db: Queries, sources: SearchSource[]): Promise<void> {
+  const documents = sources.map((source) => ({
+    entryId: source.id,
+    terms: extractSourceTerms(source),
+  }));
+  await db.insert(searchDocuments).values(documents);
+  await db.insert(searchPostings).select(selectPostings(sources.map(({id}) => id)));
 }

@@ -119,6 +119,15 @@ test('forgets text that an edit removed', async () => {
   expect(await searchIds('lantern')).toEqual([]);
 });
 
+test('keeps each entry’s own terms when several are indexed at once', async () => {
+  const entryIds = [
+    await createTestEntry(journal, {body: 'lantern'}),
+    await createTestEntry(journal, {body: 'candle'}),
+  ];
+  await journal.database.write((db) => updateEntryIndexes(db, ...entryIds));
+  expect(await searchIds('candle')).toEqual([entryIds[1]]);
+});
+
 test('leaves out deleted entries', async () => {
   await deleteEntry(journal, await createTestEntry(journal));
   expect(await searchIds('river')).toEqual([]);
