@@ -16,6 +16,10 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    function isCalendarDate(value) {
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
     match /users/{uid} {
       // Every other field, such as premiumState and audioClipCount, is written by the server.
       function getOwnerFields() {
@@ -123,7 +127,7 @@ service cloud.firestore {
           && isText(snapshot.title, 1, 120)
           && snapshot.kind in ['dream', 'vision', 'word', 'scripture']
           && isText(snapshot.body, 0, 20000)
-          && snapshot.occurredAt.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+          && isCalendarDate(snapshot.occurredAt)
           && snapshot.status in ['needs_prayer', 'in_progress', 'fulfilled']
           && isValidTagList(snapshot.tags)
           && isValidRefList(snapshot.scriptureRefs);
@@ -131,14 +135,14 @@ service cloud.firestore {
 
       function isValidShareWrite(share) {
         return canWriteAs(share.sharedBy) && isMember(share.teamId)
-          && isValidSnapshot(share.snapshot);
+          && share.hasCustomBody is bool && isValidSnapshot(share.snapshot);
       }
 
       // The teamId prefix keeps a deleted id from being reused in another team, which would
       // expose the comments that await cleanup.
       function isValidNewShare(share) {
-        return share.keys().hasOnly(
-            ['teamId', 'entryId', 'sharedBy', 'audience', 'snapshot', 'sharedAt', 'activityAt'])
+        return share.keys().hasOnly(['teamId', 'entryId', 'sharedBy', 'audience', 'snapshot',
+            'hasCustomBody', 'sharedAt', 'activityAt'])
           && shareId.matches(share.teamId + '_[A-Za-z0-9-]{1,64}')
           && !exists(/databases/$(database)/documents/shareTombstones/$(shareId))
           && isText(share.entryId, 1, 128)
@@ -149,7 +153,7 @@ service cloud.firestore {
 
       function isValidShareChange(share) {
         return share.diff(resource.data).affectedKeys()
-            .hasOnly(['snapshot', 'sharedAt', 'activityAt'])
+            .hasOnly(['snapshot', 'hasCustomBody', 'sharedAt', 'activityAt'])
           && share.sharedAt in [resource.data.sharedAt, request.time]
           && share.activityAt in [resource.data.activityAt, request.time];
       }
@@ -186,10 +190,11 @@ service cloud.firestore {
 
       match /followUps/{followUpId} {
         allow read: if canReadShare(getShare());
-        allow create, update: if canWriteChild(['authorId', 'kind', 'text', 'createdAt'])
+        allow create, update: if canWriteChild(['authorId', 'kind', 'text', 'occurredAt', 'createdAt'])
           && isUser(getShare().sharedBy)
           && request.resource.data.kind in ['note', 'fulfillment']
           && isText(request.resource.data.text, request.resource.data.kind == 'note' ? 1 : 0, 5000)
+          && isCalendarDate(request.resource.data.occurredAt)
           && request.resource.data.createdAt is timestamp;
         allow delete: if canDeleteChild();
       }

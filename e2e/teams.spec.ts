@@ -54,6 +54,7 @@ test('acceptance 10: a member joins by code, shares, gets a comment and unshares
     await expect(getText(member, 'Praying with you.')).toBeVisible();
     await expect(getText(member, '1 prayed')).toBeVisible();
     await pressButton(member, 'Back');
+    await expect(getText(member, '1 prayed · 1 comment')).toBeVisible();
     await expect(getButton(leader, '1 prayed, 1 comment')).toBeVisible();
   });
 

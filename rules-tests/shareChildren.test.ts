@@ -38,9 +38,11 @@ const FOLLOW_UP = {
   authorId: 'owner',
   kind: 'note',
   text: 'The well is dug.',
+  occurredAt: '2026-11-03',
   createdAt: 1_700_000_000_000,
   marksFulfilled: false,
 };
+const NOTE_FIELDS = {kind: 'note', text: 'f', occurredAt: FOLLOW_UP.occurredAt};
 
 function setChildAs(uid, childPath, fields) {
   const childRef = doc(getFirestoreAs(uid), `sharedEntries/${TEAM_SHARE_ID}/${childPath}`);
@@ -119,20 +121,21 @@ test.each([
   ['editing a comment', 'comments/comment1', {text: 'Edited.'}],
   ['a second prayer under another id', 'prayers/second', {}],
   ['a prayer with an extra field', 'prayers/owner', {text: 'p'}],
-  ['an empty note', 'followUps/new', {kind: 'note', text: ''}],
+  ['an empty note', 'followUps/new', {...NOTE_FIELDS, text: ''}],
   [
     'an oversized note',
     'followUps/new',
-    {kind: 'note', text: 'f'.repeat(MAX_FOLLOW_UP_LENGTH + 1)},
+    {...NOTE_FIELDS, text: 'f'.repeat(MAX_FOLLOW_UP_LENGTH + 1)},
   ],
-  ['a follow-up of unknown kind', 'followUps/new', {kind: 'prayed', text: 'f'}],
-  ['a follow-up with an extra field', 'followUps/new', {kind: 'note', text: 'f', audioId: 'a'}],
+  ['a follow-up of unknown kind', 'followUps/new', {...NOTE_FIELDS, kind: 'prayed'}],
+  ['a follow-up with a malformed date', 'followUps/new', {...NOTE_FIELDS, occurredAt: 'May'}],
+  ['a follow-up with an extra field', 'followUps/new', {...NOTE_FIELDS, audioId: 'a'}],
 ])('denies %s', async (_title, childPath, fields) => {
   await assertFails(setChildAs('owner', childPath, fields));
 });
 
 test("denies a follow-up on another member's share, without the feed update", async () => {
-  await assertFails(setChildAs('member', 'followUps/new', {kind: 'note', text: 'f'}));
+  await assertFails(setChildAs('member', 'followUps/new', NOTE_FIELDS));
 });
 
 test('denies a comment on a deleted share', async () => {

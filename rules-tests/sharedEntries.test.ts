@@ -48,6 +48,11 @@ const LARGEST_SNAPSHOT = createTestSnapshot({
   tags: Array(MAX_TAG_COUNT).fill('t'.repeat(MAX_TAG_LENGTH)),
   scriptureRefs: Array(MAX_SCRIPTURE_REF_COUNT).fill(LONGEST_REF),
 });
+const SHARE_UPDATE = {
+  shareId: TEAM_SHARE_ID,
+  snapshot: createTestSnapshot({title: 'New'}),
+  hasCustomBody: true,
+};
 
 function setShareAsOwner(overrides, shareId = NEW_SHARE_ID) {
   const payload = {...createSharePayload(createTestShare()), ...overrides};
@@ -92,7 +97,7 @@ testAccess("taking over owner's share", ['owner'], (firestore, uid) =>
   createShare(firestore, createTestShare({shareId: TEAM_SHARE_ID, sharedBy: uid})),
 );
 testAccess('updating the shared copy', ['owner'], (firestore) =>
-  updateShare(firestore, {shareId: TEAM_SHARE_ID, snapshot: createTestSnapshot({title: 'New'})}),
+  updateShare(firestore, SHARE_UPDATE),
 );
 testAccess('unsharing', ['owner'], (firestore) => deleteShare(firestore, {shareId: TEAM_SHARE_ID}));
 testAccess('unsharing a missing share', SIGNED_IN_ROLES, (firestore) =>
@@ -122,6 +127,7 @@ test('allows a fulfillment on a snapshot with every field at its limit', async (
       authorId: 'owner',
       kind: 'fulfillment',
       text: '',
+      occurredAt: '2026-11-03',
       createdAt: 1,
       marksFulfilled: true,
     }),
@@ -163,6 +169,7 @@ test.each([
 
 test.each([
   ['an extra field', {audioIds: []}],
+  ['text as hasCustomBody', {hasCustomBody: 'text'}],
   ['a counter', {prayerCount: 99}],
   ['an unknown audience', {audience: 'everyone'}],
   ['an oversized entryId', {entryId: 'e'.repeat(129)}],
@@ -202,8 +209,7 @@ test('denies a share from a deleted account', async () => {
 
 test('denies an update from a former member', async () => {
   await removeOwnerFromTeam();
-  const change = {shareId: TEAM_SHARE_ID, snapshot: createTestSnapshot({title: 'New'})};
-  await assertFails(updateShare(getFirestoreAs('owner'), change));
+  await assertFails(updateShare(getFirestoreAs('owner'), SHARE_UPDATE));
 });
 
 test('allows an unshare from a former member', async () => {

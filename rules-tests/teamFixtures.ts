@@ -21,6 +21,7 @@ export function createTestShare(overrides: Partial<NewShare> = {}): NewShare {
     sharedBy: 'owner',
     audience: 'team',
     snapshot: createTestSnapshot(),
+    hasCustomBody: false,
     ...overrides,
   };
 }

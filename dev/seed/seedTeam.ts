@@ -71,6 +71,7 @@ function addPost(batch: WriteBatch, teamId: string, post: TeamPost, postIndex: n
     sharedBy,
     audience: post.audience ?? 'team',
     snapshot: createSnapshot(post),
+    hasCustomBody: false,
     sharedAt: getPastTimestamp(ageHours),
     activityAt: getPastTimestamp(ageHours),
     prayerCount,
@@ -88,7 +89,9 @@ function addPost(batch: WriteBatch, teamId: string, post: TeamPost, postIndex: n
     batch.set(shareRef.collection('comments').doc(), comment);
   });
   followUps.forEach(([kind, text], index) => {
-    const followUp = {authorId: sharedBy, kind, text, createdAt: getChildTimestamp(index)};
+    const createdAt = getChildTimestamp(index);
+    const occurredAt = toCalendarDate(createdAt.toMillis());
+    const followUp = {authorId: sharedBy, kind, text, occurredAt, createdAt};
     batch.set(shareRef.collection('followUps').doc(), followUp);
   });
 }

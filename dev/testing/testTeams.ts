@@ -42,6 +42,7 @@ export async function seedTestShare(
     entryId: randomUUID(),
     sharedBy,
     audience,
+    hasCustomBody: false,
     sharedAt: now,
     activityAt: now,
   };

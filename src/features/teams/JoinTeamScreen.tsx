@@ -38,7 +38,7 @@ export function JoinTeamScreen(): ReactElement {
         <AppText color="textSecondary">
           {code
             ? 'You’ve been invited. Your code is filled in below.'
-            : 'Enter the code that your team’s leader gave you.'}
+            : 'Enter the code from your team’s leader, or paste their invitation.'}
         </AppText>
         <FormTextField
           control={control}

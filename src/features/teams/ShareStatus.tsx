@@ -1,4 +1,5 @@
 import {isCopyOutdated} from '@hitherto/domain/teams/entrySnapshot';
+import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Column} from '@/components/ui/Layout';
@@ -6,14 +7,12 @@ import {Notice} from '@/components/ui/Notice';
 import {ListGroup} from '@/components/ui/Section';
 import {useJournalQuery} from '@/context/journal';
 import {listFollowUps} from '@/features/followUps/followUpRepository';
-import {
-  type Entry,
-  type FollowUp,
-  followUps as followUpsTable,
-} from '@/lib/database/schema/journal';
+import {type Entry, followUps as followUpsTable} from '@/lib/database/schema/journal';
+import {formatCount} from '@/lib/formatting';
 import {spacing} from '@/styles/tokens';
 import type {MenuAction} from './components/MenuButton';
 import {useOwnShares} from './hooks/localQueries';
+import {useSharedEntry} from './hooks/serverQueries';
 import {OwnShareRow} from './sharing/OwnShareRow';
 import {ShareFollowUpSheet, UpdateCopySheet} from './sharing/ShareUpdateSheets';
 import {
@@ -23,13 +22,25 @@ import {
   type OwnShare,
 } from './storage/shareRepository';
 
+function describeResponses({prayerCount, commentCount}: SharedEntry): string {
+  return [
+    ...(prayerCount > 0 ? [`${prayerCount} prayed`] : []),
+    ...(commentCount > 0 ? [formatCount(commentCount, 'comment')] : []),
+  ].join(' · ');
+}
+
 interface EntryShareProps {
   entry: Entry;
   share: OwnShare;
-  followUps: FollowUp[];
 }
 
-function EntryShare({entry, share, followUps}: EntryShareProps): ReactElement {
+function EntryShare({entry, share}: EntryShareProps): ReactElement {
+  const {data: followUps = []} = useJournalQuery(
+    ['shareableFollowUps', entry.id],
+    [followUpsTable],
+    (journal) => listFollowUps(journal, entry.id),
+  );
+  const {data: sharedEntry} = useSharedEntry(share.id);
   const [openSheet, setOpenSheet] = useState<'copy' | 'followUp' | null>(null);
   const sheetProps = {entry, share, onClose: () => setOpenSheet(null)};
   const shareableFollowUps = hasQueuedItem(share, 'share.delete')
@@ -48,7 +59,11 @@ function EntryShare({entry, share, followUps}: EntryShareProps): ReactElement {
 
   return (
     <Column gap="none">
-      <OwnShareRow share={share} actions={[updateAction]} />
+      <OwnShareRow
+        share={share}
+        detail={sharedEntry ? describeResponses(sharedEntry) : undefined}
+        actions={[updateAction]}
+      />
       {isOutdated && (
         <Column style={{paddingBottom: spacing.sm}}>
           <Notice
@@ -78,16 +93,11 @@ function EntryShare({entry, share, followUps}: EntryShareProps): ReactElement {
 
 export function ShareStatus({entry}: {entry: Entry}): ReactElement | null {
   const {data: ownShares = []} = useOwnShares(entry.id);
-  const {data: followUps = []} = useJournalQuery(
-    ['shareableFollowUps', entry.id],
-    [followUpsTable],
-    (journal) => listFollowUps(journal, entry.id),
-  );
   if (ownShares.length === 0) return null;
   return (
     <ListGroup title="Shared with">
       {ownShares.map((share) => (
-        <EntryShare key={share.id} entry={entry} share={share} followUps={followUps} />
+        <EntryShare key={share.id} entry={entry} share={share} />
       ))}
     </ListGroup>
   );

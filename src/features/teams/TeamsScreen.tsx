@@ -1,3 +1,4 @@
+import {isTeamLeader} from '@hitherto/domain/teams/team';
 import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
@@ -9,7 +10,6 @@ import {Screen, ScreenScrollView} from '@/components/ui/Screen';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {ListGroup} from '@/components/ui/Section';
 import {useJournal} from '@/context/journal';
-import {useIsOnline} from '@/context/services';
 import {usePremiumGate} from '@/features/subscription/usePremiumGate';
 import {formatCount} from '@/lib/formatting';
 import {FailedItemNotices} from './components/FailedItemNotices';
@@ -18,6 +18,7 @@ import {TeamNameSheet} from './components/TeamNameSheet';
 import {useOwnShares, useTeams, useTeamSyncItems} from './hooks/localQueries';
 import {useTeamFunctions} from './hooks/useTeamFunctions';
 import {UnshareNotice} from './sharing/UnshareNotice';
+import {ReportsNotice} from './team/ReportsNotice';
 import {TeamCard} from './TeamCard';
 
 export function TeamsScreen(): ReactElement {
@@ -25,7 +26,6 @@ export function TeamsScreen(): ReactElement {
   const functions = useTeamFunctions();
   const runWithPremium = usePremiumGate();
   const teams = useTeams();
-  const isOffline = !useIsOnline();
   const syncItems = useTeamSyncItems();
   const {data: ownShares = []} = useOwnShares();
   // One id per opened sheet, so that a retry after a lost response creates no second team.
@@ -53,13 +53,10 @@ export function TeamsScreen(): ReactElement {
       <ScreenScrollView>
         <FailedItemNotices items={syncItems} />
         <UnshareNotice ownShares={ownShares} />
-        {isOffline && teams.data && (
+        {teams.isOffline && teams.data && (
           <OfflineNotice message="What you share or write is sent when you reconnect." />
         )}
-        <ListenerContent
-          result={{...teams, isOffline}}
-          offlineMessage="Your teams will load when you reconnect."
-        >
+        <ListenerContent result={teams} offlineMessage="Your teams will load when you reconnect.">
           {(teamList) =>
             teamList.length === 0 ? (
               <EmptyState
@@ -72,7 +69,10 @@ export function TeamsScreen(): ReactElement {
             ) : (
               <Column>
                 {teamList.map((team) => (
-                  <TeamCard key={team.id} team={team} />
+                  <Column key={team.id} gap="xs">
+                    <TeamCard team={team} />
+                    {isTeamLeader(team, journal.uid) && <ReportsNotice teamId={team.id} />}
+                  </Column>
                 ))}
                 {ownShares.length > 0 && (
                   <ListGroup>

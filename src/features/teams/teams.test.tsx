@@ -5,11 +5,13 @@ import {saveEntry} from '@/features/entries/entryRepository';
 import {media} from '@/lib/database/schema/journal';
 import {adminFirestore} from '../../../dev/admin';
 import {
+  changeAppState,
   chooseOption,
   fillField,
   launchApp,
   launchSignedIn,
   pressControl,
+  waitForRemoval,
 } from '../../../dev/testing/renderApp';
 import {addTestMedia, createTestEntry, createTestFields} from '../../../dev/testing/testJournal';
 import {seedTestShare, seedTestTeam} from '../../../dev/testing/testTeams';
@@ -42,10 +44,6 @@ function setIsOffline({connectivity}, isOffline) {
   return act(() => connectivity.setIsOffline(isOffline));
 }
 
-function waitUntilGone(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
-}
-
 async function getOwnSnapshot(uid) {
   const {docs} = await adminFirestore
     .collection('sharedEntries')
@@ -69,6 +67,8 @@ test('a premium user creates a team and shares its link', async () => {
   await pressControl('Invite your first members');
   await pressControl('Share link');
   expect(share.mock.calls[0][0].message).toMatch(/hitherto:\/\/join\?code=\w{4}-\w{4}/);
+  // On iOS an open sheet would cover the system share sheet.
+  expect(screen.queryByText('Replace code')).toBeNull();
 });
 
 test('an invite link joins the team after one tap', async () => {
@@ -150,9 +150,27 @@ test('after an offline restart the feed is readable, and a comment and a prayer 
   await screen.findByText('Waiting to send');
 
   await setIsOffline(services, false);
-  await waitUntilGone(/waiting to send/i);
+  await waitForRemoval(/waiting to send/i);
   expect((await shareRef.collection('comments').get()).docs[0].get('text')).toBe('Amen.');
   expect((await shareRef.collection('prayers').get()).size).toBe(1);
+});
+
+test('an unsent comment survives a restart', async () => {
+  const {services, shareRef} = await launchInTeam();
+  await openFeed();
+  await pressControl(/^A well/);
+  await pressControl('Comment');
+  await fillField('Your comment', 'Praying with');
+  await changeAppState('background');
+  launchApp(services, `/shared/${shareRef.id}`);
+  await screen.findByText('No comments yet.');
+  await pressControl('Comment');
+  expect(await screen.findByLabelText('Your comment')).toHaveDisplayValue('Praying with');
+});
+
+test('a link with a malformed shareId opens the not-found screen', async () => {
+  await launchSignedIn({initialUrl: '/shared/a%2Fb'});
+  expect(await screen.findByText('We couldn’t find that')).toBeVisible();
 });
 
 test('a share from another phone can be found and unshared', async () => {

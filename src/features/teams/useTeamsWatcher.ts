@@ -1,6 +1,6 @@
-import {sharedEntrySchema} from '@hitherto/domain/teams/sharedEntry';
+import {type SharedEntry, sharedEntrySchema} from '@hitherto/domain/teams/sharedEntry';
 import {blockedUserSchema, teamSchema} from '@hitherto/domain/teams/team';
-import type {Firestore, Unsubscribe} from 'firebase/firestore';
+import {type Firestore, getDocsFromServer, type Unsubscribe} from 'firebase/firestore';
 import {useEffect} from 'react';
 import {create} from 'zustand';
 import {useIsAuthenticated, useJournal} from '@/context/journal';
@@ -11,10 +11,11 @@ import {listenToQuery, type Observer} from './firestore/listeners';
 import {
   createBlockedUsersQuery,
   createOwnSharesQuery,
+  createShareChildrenQuery,
   createTeamsQuery,
 } from './firestore/teamQueries';
 import {storeBlockedUserIds} from './storage/responseRepository';
-import {reconcileShares} from './storage/shareReconciliation';
+import {reconcileFollowUpIds, reconcileShares} from './storage/shareReconciliation';
 import {storeTeams} from './storage/teamRepository';
 
 export const useTeamsWatcherStore = create(() => ({hasFailed: false}));
@@ -32,6 +33,21 @@ function createStoringObserver<Data>(store: (data: Data) => Promise<void>): Obse
   };
 }
 
+async function storeOwnShares(
+  journal: Journal,
+  firestore: Firestore,
+  serverShares: SharedEntry[],
+): Promise<void> {
+  await reconcileShares(journal, serverShares);
+  // A read fails if the connection drops or the share is deleted. The next snapshot repeats it.
+  await reconcileFollowUpIds(journal, serverShares, async (shareId) => {
+    const {docs} = await getDocsFromServer(
+      createShareChildrenQuery(firestore, shareId, 'followUps'),
+    );
+    return docs.map(({id}) => id);
+  }).catch(() => undefined);
+}
+
 function startListeners(journal: Journal, firestore: Firestore): Unsubscribe[] {
   return [
     listenToQuery(
@@ -42,7 +58,7 @@ function startListeners(journal: Journal, firestore: Firestore): Unsubscribe[] {
     listenToQuery(
       createOwnSharesQuery(firestore, journal.uid),
       sharedEntrySchema,
-      createStoringObserver((serverShares) => reconcileShares(journal, serverShares)),
+      createStoringObserver((serverShares) => storeOwnShares(journal, firestore, serverShares)),
     ),
     listenToQuery(
       createBlockedUsersQuery(firestore, journal.uid),

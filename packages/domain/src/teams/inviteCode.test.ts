@@ -21,6 +21,11 @@ test.each(['acde-3467', ' ACDE 3467\n', 'ACDE–3467', '\u200eAcDe\u00a03467', '
   },
 );
 
+test('reads the code from a pasted invitation', () => {
+  const invitation = 'Join “Friday” on Hitherto: hitherto://join?code=ACDE-3467\n\nOr open Teams';
+  expect(inviteCodeSchema.parse(invitation)).toBe('ACDE3467');
+});
+
 test.each(['', 'ACDE346', 'ACDE34679', 'ACDE/346'])('refuses %j and names the format', (text) => {
   expect(inviteCodeSchema.safeParse(text).error.issues[0].message).toBe(
     'An invite code has 8 letters and numbers.',

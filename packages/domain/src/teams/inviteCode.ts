@@ -14,9 +14,12 @@ export function generateInviteCode(getRandomIndex: (length: number) => number): 
   ).join('');
 }
 
-/** Removes whitespace, dashes and the invisible marks that messaging apps add, and uppercases. */
+/**
+ * Takes the code from a pasted link or invitation. Removes whitespace, dashes and the invisible
+ * marks that messaging apps add, and uppercases.
+ */
 function normalizeInviteCode(text: string): string {
-  return text
+  return (/\?code=([\w-]+)/.exec(text)?.[1] ?? text)
     .normalize('NFKC')
     .replace(/[\s\-\u200b-\u2015\u2212]/g, '')
     .toUpperCase();

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {calendarDateSchema} from '../dates/calendarDate';
 import {createParagraphsSchema} from '../text/textSchemas';
 import {MAX_COMMENT_LENGTH} from './limits';
 import {timestampSchema} from './sharedEntry';
@@ -14,5 +15,8 @@ export const commentSchema = prayerSchema.extend({text: z.string()});
 export type Comment = z.infer<typeof commentSchema> & {id: string};
 
 /** `sharedEntries/{shareId}/followUps/{followUpId}`. `createdAt` is the time in the journal. */
-export const sharedFollowUpSchema = commentSchema.extend({kind: z.enum(['note', 'fulfillment'])});
+export const sharedFollowUpSchema = commentSchema.extend({
+  kind: z.enum(['note', 'fulfillment']),
+  occurredAt: calendarDateSchema,
+});
 export type SharedFollowUp = z.infer<typeof sharedFollowUpSchema> & {id: string};

@@ -34,6 +34,8 @@ export const sharedEntrySchema = z.object({
   sharedBy: z.string(),
   audience: z.enum(SHARE_AUDIENCES),
   snapshot: entrySnapshotSchema,
+  /** Whether `snapshot.body` was supplied for a voice-only entry. The author's other phones need it. */
+  hasCustomBody: z.boolean().default(false),
   sharedAt: timestampSchema,
   /** When the entry or its latest follow-up was shared. Orders the feed. */
   activityAt: timestampSchema,

@@ -11,6 +11,7 @@ import {OPERATION_DESCRIPTIONS} from '../teamSyncHandlers';
 
 function getMessage({type, payload}: TeamSyncItem): string {
   if (type === 'share.delete') return 'The team can still see this entry.';
+  if (type === 'share.deleteFollowUp') return 'The team can still see this follow-up.';
   const cause = 'The post may be gone, or you may no longer be in the team.';
   if ('text' in payload && payload.text !== '') return `“${payload.text}”\n${cause}`;
   return 'snapshot' in payload ? `“${payload.snapshot.title}”\n${cause}` : cause;
@@ -20,6 +21,7 @@ function FailedItemNotice({item}: {item: TeamSyncItem}): ReactElement {
   const journal = useJournal();
   const retry = useAction(() => retrySyncItems(journal.database, item.orderingKey));
   const discard = useAction(() => discardSyncItem(journal, item));
+  const isUnshare = item.type === 'share.delete' || item.type === 'share.deleteFollowUp';
   return (
     <Column gap="none">
       <Notice
@@ -29,9 +31,7 @@ function FailedItemNotice({item}: {item: TeamSyncItem}): ReactElement {
         message={getMessage(item)}
       />
       <Row style={{justifyContent: 'flex-end'}}>
-        {item.type !== 'share.delete' && (
-          <Button label="Discard" variant="text" isCompact onPress={discard.run} />
-        )}
+        {!isUnshare && <Button label="Discard" variant="text" isCompact onPress={discard.run} />}
         <Button label="Retry" variant="text" isCompact onPress={retry.run} />
       </Row>
     </Column>

@@ -1,4 +1,3 @@
-import {toCalendarDate} from '@hitherto/domain/dates/calendarDate';
 import type {SharedFollowUp} from '@hitherto/domain/teams/shareChildren';
 import type {ReactElement, ReactNode} from 'react';
 import {AppText} from '@/components/ui/AppText';
@@ -13,17 +12,17 @@ export const FOLLOW_UP_APPEARANCE = {
 } as const;
 
 interface SharedFollowUpCardProps {
-  followUp: Pick<SharedFollowUp, 'kind' | 'text' | 'createdAt'>;
+  followUp: Pick<SharedFollowUp, 'kind' | 'text' | 'occurredAt'>;
   trailing?: ReactNode;
 }
 
 export function SharedFollowUpCard({followUp, trailing}: SharedFollowUpCardProps): ReactElement {
-  const {kind, text, createdAt} = followUp;
+  const {kind, text, occurredAt} = followUp;
   return (
     <Card style={{paddingVertical: spacing.xs, gap: 0}}>
       <ListRow
         {...FOLLOW_UP_APPEARANCE[kind]}
-        subtitle={formatLongDate(toCalendarDate(createdAt))}
+        subtitle={formatLongDate(occurredAt)}
         trailing={trailing}
       />
       {text !== '' && (

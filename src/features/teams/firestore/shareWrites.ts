@@ -25,7 +25,10 @@ export interface NewShare {
   sharedBy: string;
   audience: ShareAudience;
   snapshot: EntrySnapshot;
+  hasCustomBody: boolean;
 }
+
+export type ShareUpdate = Pick<NewShare, 'shareId' | 'snapshot' | 'hasCustomBody'>;
 
 export interface NewSharedFollowUp extends Omit<SharedFollowUp, 'id'> {
   shareId: string;
@@ -60,6 +63,7 @@ export function createSharePayload(share: NewShare): object {
     sharedBy: share.sharedBy,
     audience: share.audience,
     snapshot: entrySnapshotSchema.parse(share.snapshot),
+    hasCustomBody: share.hasCustomBody,
     sharedAt: serverTimestamp(),
     activityAt: serverTimestamp(),
   };
@@ -74,10 +78,11 @@ export function createShare(firestore: Firestore, share: NewShare): Promise<void
 
 export function updateShare(
   firestore: Firestore,
-  {shareId, snapshot}: Pick<NewShare, 'shareId' | 'snapshot'>,
+  {shareId, snapshot, hasCustomBody}: ShareUpdate,
 ): Promise<void> {
   return updateDoc(doc(firestore, 'sharedEntries', shareId), {
     snapshot: entrySnapshotSchema.parse(snapshot),
+    hasCustomBody,
   });
 }
 
@@ -93,13 +98,15 @@ export function createSharedFollowUp(
   firestore: Firestore,
   followUp: NewSharedFollowUp,
 ): Promise<void> {
-  const {shareId, followUpId, authorId, kind, text, createdAt, marksFulfilled} = followUp;
+  const {shareId, followUpId, authorId, kind, text, occurredAt, createdAt, marksFulfilled} =
+    followUp;
   const shareRef = doc(firestore, 'sharedEntries', shareId);
   return writeBatch(firestore)
     .set(doc(shareRef, 'followUps', followUpId), {
       authorId,
       kind,
       text,
+      occurredAt,
       createdAt: Timestamp.fromMillis(createdAt),
     })
     .update(shareRef, {

@@ -1,6 +1,7 @@
 import type {Team} from '@hitherto/domain/teams/team';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useJournalQuery, useStoredValue} from '@/context/journal';
+import {useIsOnline} from '@/context/services';
 import {storedValues} from '@/lib/database/schema/storedValues';
 import {syncItems} from '@/lib/database/schema/sync';
 import {shares, teamFeeds} from '@/lib/database/schema/teams';
@@ -15,6 +16,7 @@ interface TeamsResult {
   /** Sorted by name. Undefined until the server has answered once on this phone. */
   data: Team[] | undefined;
   isPending: boolean;
+  isOffline: boolean;
   isError: boolean;
   refetch: () => void;
 }
@@ -22,9 +24,11 @@ interface TeamsResult {
 export function useTeams(): TeamsResult {
   const {data: teams, isPending, isError, refetch} = useStoredValue(storedTeams);
   const {hasFailed} = useTeamsWatcherStore();
+  const isOnline = useIsOnline();
   return {
     data: teams ? [...teams].sort((left, right) => left.name.localeCompare(right.name)) : undefined,
     isPending,
+    isOffline: !isPending && !isOnline,
     isError: isError || hasFailed,
     refetch() {
       restartTeamsWatcher();

@@ -8,9 +8,10 @@ import {Sheet} from '@/components/ui/Sheet';
 import {TextField} from '@/components/ui/TextField';
 import {useJournal, useStoredValue} from '@/context/journal';
 import {useAction} from '@/context/useAction';
+import {useAutosave} from '@/context/useAutosave';
 import {addComment, getCommentDraftValue, saveCommentDraft} from '../storage/responseRepository';
 
-/** Closing the sheet keeps the text as this post's draft. */
+/** Unsent text is kept as this post's draft. */
 export function CommentButton({
   shareId,
   audience,
@@ -24,13 +25,13 @@ export function CommentButton({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const validationMessage = commentTextSchema.safeParse(text).error?.issues[0]?.message;
 
-  const close = useAction(async (draftText: string) => {
-    setText(null);
-    await saveCommentDraft(journal, shareId, draftText);
-  });
+  const {scheduleSave, flushSave} = useAutosave((draftText: string) =>
+    saveCommentDraft(journal, shareId, draftText),
+  );
   const post = useAction(async (commentText: string) => {
     setIsSubmitted(true);
     if (validationMessage) return;
+    flushSave();
     await addComment(journal, shareId, commentText);
     setText(null);
   });
@@ -38,6 +39,16 @@ export function CommentButton({
   function openSheet(): void {
     setIsSubmitted(false);
     setText(draft ?? '');
+  }
+
+  function changeText(newText: string): void {
+    setText(newText);
+    scheduleSave(newText);
+  }
+
+  function closeSheet(): void {
+    flushSave();
+    setText(null);
   }
 
   return (
@@ -52,7 +63,7 @@ export function CommentButton({
       {text !== null && (
         <Sheet
           title="Add a comment"
-          onClose={() => close.run(text)}
+          onClose={closeSheet}
           footer={
             <Button
               label="Post comment"
@@ -66,7 +77,7 @@ export function CommentButton({
             isLabelHidden
             placeholder="A word of encouragement, or a prayer"
             value={text}
-            onChangeText={setText}
+            onChangeText={changeText}
             errorMessage={isSubmitted ? validationMessage : undefined}
             maxLength={MAX_COMMENT_LENGTH}
             multiline

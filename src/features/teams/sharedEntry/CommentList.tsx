@@ -3,12 +3,12 @@ import {getMemberName, type Team} from '@hitherto/domain/teams/team';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Card} from '@/components/ui/Card';
-import {Notice} from '@/components/ui/Notice';
 import {Section} from '@/components/ui/Section';
 import {SkeletonCards} from '@/components/ui/Skeleton';
 import {spacing} from '@/styles/tokens';
 import {Byline} from '../components/Byline';
 import {ContentMenuButton} from '../components/ContentMenuButton';
+import {LoadFailureNotice} from '../components/LoadFailureNotice';
 import {useBlockedUserIds} from '../hooks/localQueries';
 import {useShareChildren} from '../hooks/serverQueries';
 import {useFormatAge} from '../hooks/useFormatAge';
@@ -66,16 +66,7 @@ export function CommentList({team, shareId, queuedItems}: CommentListProps): Rea
   );
 
   function renderStatus(): ReactElement | null {
-    if (result.isError) {
-      return (
-        <Notice
-          icon="alert-circle"
-          color="error"
-          title="Comments didn’t load"
-          action={{label: 'Retry', onPress: result.refetch}}
-        />
-      );
-    }
+    if (result.isError) return <LoadFailureNotice subject="Comments" onRetry={result.refetch} />;
     if (!result.data && !result.isOffline) return <SkeletonCards count={1} />;
     if (result.data && comments.length > 0) return null;
     return (

@@ -1,4 +1,4 @@
-import {prayerSchema} from '@hitherto/domain/teams/shareChildren';
+import {type Prayer, prayerSchema} from '@hitherto/domain/teams/shareChildren';
 import {getMemberName, type Team} from '@hitherto/domain/teams/team';
 import type {ReactElement} from 'react';
 import {Button} from '@/components/ui/Button';
@@ -8,32 +8,38 @@ import {useJournal} from '@/context/journal';
 import {showToast} from '@/context/toast';
 import {useAction} from '@/context/useAction';
 import {playSuccessHaptic} from '@/lib/device/haptics';
+import {LoadFailureNotice} from '../components/LoadFailureNotice';
 import {useBlockedUserIds} from '../hooks/localQueries';
 import {useShareChildren} from '../hooks/serverQueries';
+import type {ListenerResult} from '../hooks/useListener';
 import {applyQueuedPrayers, setHasPrayed} from '../storage/responseRepository';
 import type {TeamSyncItem} from '../storage/teamOperations';
 
-export function usePrayerAuthorIds(shareId: string, queuedItems: TeamSyncItem[]): string[] {
-  const {data: prayers = []} = useShareChildren(shareId, 'prayers', prayerSchema);
-  return applyQueuedPrayers(
-    prayers.map(({authorId}) => authorId),
-    queuedItems,
-  );
+interface Prayers extends ListenerResult<Prayer[]> {
+  /** With the queued change applied. Until `data` has loaded, it holds at most the user. */
+  authorIds: string[];
+}
+
+export function usePrayers(shareId: string, queuedItems: TeamSyncItem[]): Prayers {
+  const result = useShareChildren(shareId, 'prayers', prayerSchema);
+  const serverIds = result.data?.map(({authorId}) => authorId) ?? [];
+  return {...result, authorIds: applyQueuedPrayers(serverIds, queuedItems)};
 }
 
 interface PrayerSummaryProps {
   team: Team;
-  authorIds: string[];
+  prayers: Prayers;
   queuedItems: TeamSyncItem[];
 }
 
 export function PrayerSummary({
   team,
-  authorIds,
+  prayers: {authorIds, data, isError, refetch},
   queuedItems,
 }: PrayerSummaryProps): ReactElement | null {
   const {uid} = useJournal();
   const blockedUserIds = useBlockedUserIds();
+  if (isError) return <LoadFailureNotice subject="Prayers" onRetry={refetch} />;
   if (authorIds.length === 0 || !blockedUserIds) return null;
 
   const ownName = queuedItems.some(({type}) => type === 'prayer.set')
@@ -47,7 +53,7 @@ export function PrayerSummary({
       <ListRow
         icon="heart"
         color="needsPrayer"
-        title={`${authorIds.length} prayed`}
+        title={data ? `${authorIds.length} prayed` : 'Prayed'}
         subtitle={names.join(', ') || undefined}
       />
     </ListGroup>

@@ -1,7 +1,9 @@
+import {shareRequestSchema} from '@hitherto/domain/teams/requests';
 import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
 import {getMemberName, type Team} from '@hitherto/domain/teams/team';
 import {useLocalSearchParams} from 'expo-router';
 import type {ReactElement} from 'react';
+import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {PendingScreen} from '@/components/PendingScreen';
 import {Row} from '@/components/ui/Layout';
 import {OfflineNotice} from '@/components/ui/Notice';
@@ -15,15 +17,15 @@ import {Byline} from '../components/Byline';
 import {ContentMenuButton} from '../components/ContentMenuButton';
 import {FailedItemNotices} from '../components/FailedItemNotices';
 import {SnapshotContent} from '../components/SnapshotContent';
+import {OfflineScreen, UnavailableScreen} from '../components/UnavailableScreen';
 import {LeadersOnlyBadge} from '../feed/SharedEntryCard';
 import {useCachedFeeds, useOwnShares, useTeam, useTeamSyncItems} from '../hooks/localQueries';
 import {useSharedEntry} from '../hooks/serverQueries';
 import {useFormatAge} from '../hooks/useFormatAge';
 import {UnshareNotice} from '../sharing/UnshareNotice';
-import {UnavailableScreen} from '../team/TeamRoute';
 import {CommentButton} from './CommentButton';
 import {CommentList} from './CommentList';
-import {PrayerButton, PrayerSummary, usePrayerAuthorIds} from './Prayers';
+import {PrayerButton, PrayerSummary, usePrayers} from './Prayers';
 import {SharedFollowUpList} from './SharedFollowUpList';
 
 interface SharedEntryDetailProps {
@@ -40,7 +42,7 @@ function SharedEntryDetail({team, sharedEntry, isOffline}: SharedEntryDetailProp
   const queuedItems = useTeamSyncItems().filter(
     ({payload}) => 'shareId' in payload && payload.shareId === shareId,
   );
-  const prayerAuthorIds = usePrayerAuthorIds(shareId, queuedItems);
+  const prayers = usePrayers(shareId, queuedItems);
 
   return (
     <Screen>
@@ -77,13 +79,13 @@ function SharedEntryDetail({team, sharedEntry, isOffline}: SharedEntryDetailProp
           <ScriptureCards scriptureRefs={snapshot.scriptureRefs} />
         </SnapshotContent>
         <SharedFollowUpList shareId={shareId} queuedItems={queuedItems} />
-        <PrayerSummary team={team} authorIds={prayerAuthorIds} queuedItems={queuedItems} />
+        <PrayerSummary team={team} prayers={prayers} queuedItems={queuedItems} />
         <CommentList team={team} shareId={shareId} queuedItems={queuedItems} />
         <FailedItemNotices items={queuedItems} />
       </ScreenScrollView>
       <ScreenFooter>
         <Row isWrapping>
-          <PrayerButton shareId={shareId} authorIds={prayerAuthorIds} />
+          <PrayerButton shareId={shareId} authorIds={prayers.authorIds} />
           <CommentButton shareId={shareId} audience={audience} />
         </Row>
       </ScreenFooter>
@@ -91,8 +93,7 @@ function SharedEntryDetail({team, sharedEntry, isOffline}: SharedEntryDetailProp
   );
 }
 
-export function SharedEntryScreen(): ReactElement {
-  const {shareId} = useLocalSearchParams<{shareId: string}>();
+function SharedEntryContent({shareId}: {shareId: string}): ReactElement {
   const live = useSharedEntry(shareId);
   const cachedFeeds = useCachedFeeds();
   const cachedEntry = cachedFeeds
@@ -108,11 +109,13 @@ export function SharedEntryScreen(): ReactElement {
     // The SDK hides a share as soon as its delete starts, before the server has applied it.
     return isUnsharing ? (
       <UnavailableScreen
+        icon="time"
         title="Unsharing…"
         message="The team can still see this entry until that goes through."
       />
     ) : (
       <UnavailableScreen
+        icon="eye-off"
         title="This is no longer shared"
         message="It was unshared or removed, or you’re no longer in its team."
       />
@@ -120,10 +123,13 @@ export function SharedEntryScreen(): ReactElement {
   }
   if (sharedEntry && team)
     return <SharedEntryDetail team={team} sharedEntry={sharedEntry} isOffline={live.isOffline} />;
-  if (live.isOffline && cachedFeeds && !sharedEntry) {
-    return (
-      <UnavailableScreen title="You're offline" message="This post will load when you reconnect." />
-    );
-  }
+  if (live.isOffline && cachedFeeds && !sharedEntry)
+    return <OfflineScreen message="This post will load when you reconnect." />;
   return <PendingScreen title="Shared entry" query={live} />;
+}
+
+export function SharedEntryScreen(): ReactElement {
+  // The SDK throws for a shareId that is not one path segment.
+  const {data: params} = shareRequestSchema.safeParse(useLocalSearchParams());
+  return params ? <SharedEntryContent shareId={params.shareId} /> : <NotFoundScreen />;
 }

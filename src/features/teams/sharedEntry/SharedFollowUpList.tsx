@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Badge} from '@/components/ui/Badge';
 import {Section} from '@/components/ui/Section';
 import {useJournal} from '@/context/journal';
+import {LoadFailureNotice} from '../components/LoadFailureNotice';
 import {createConfirmedAction, MenuButton} from '../components/MenuButton';
 import {SharedFollowUpCard} from '../components/SharedFollowUpCard';
 import {useShareChildren} from '../hooks/serverQueries';
@@ -19,7 +20,12 @@ export function SharedFollowUpList({
   queuedItems,
 }: SharedFollowUpListProps): ReactElement | null {
   const journal = useJournal();
-  const {data: followUps = []} = useShareChildren(shareId, 'followUps', sharedFollowUpSchema);
+  const result = useShareChildren(shareId, 'followUps', sharedFollowUpSchema);
+  // The sort is stable, so follow-ups of one day keep the query's order by createdAt.
+  const followUps = [...(result.data ?? [])].sort((left, right) =>
+    left.occurredAt.localeCompare(right.occurredAt),
+  );
+  if (result.isError) return <LoadFailureNotice subject="Updates" onRetry={result.refetch} />;
   if (followUps.length === 0) return null;
 
   function renderAuthorControl(followUpId: string): ReactElement {

@@ -15,7 +15,10 @@ import {hasQueuedItem, type OwnShare} from '../storage/shareRepository';
 function describeQueueState(share: OwnShare): string | null {
   const [item] = share.queuedItems;
   if (!item) return null;
-  if (item.type === 'share.delete') return 'Waiting to unshare. The team can still see this entry.';
+  if (hasQueuedItem(share, 'share.delete'))
+    return 'Waiting to unshare. The team can still see this entry.';
+  if (item.type === 'share.deleteFollowUp')
+    return 'Waiting to unshare a follow-up. The team can still see it.';
   if (item.state === 'failed') return item.type === 'share.create' ? 'Not shared' : 'Not updated';
   return item.type === 'share.create' ? 'Waiting to be shared' : 'Waiting to send your update';
 }
@@ -24,10 +27,12 @@ interface OwnShareRowProps {
   share: OwnShare;
   /** Defaults to the team's name. */
   title?: string;
+  /** A last line, such as the team's prayers and comments. */
+  detail?: string;
   actions?: MenuAction[];
 }
 
-export function OwnShareRow({share, title, actions = []}: OwnShareRowProps): ReactElement {
+export function OwnShareRow({share, title, detail, actions = []}: OwnShareRowProps): ReactElement {
   const journal = useJournal();
   const formatAge = useFormatAge();
   const teamName = useTeam(share.teamId)?.name ?? 'A former team';
@@ -47,7 +52,7 @@ export function OwnShareRow({share, title, actions = []}: OwnShareRowProps): Rea
             icon={queueState ? 'time' : settledIcon}
             color={queueState ? 'word' : 'primary'}
             title={title ?? teamName}
-            subtitle={title ? `${teamName}\n${state}` : state}
+            subtitle={[title && teamName, state, detail].filter(Boolean).join('\n')}
             trailing={null}
             onPress={canOpen ? () => router.navigate(`/shared/${share.id}`) : undefined}
           />

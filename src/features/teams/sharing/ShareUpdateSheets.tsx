@@ -1,5 +1,5 @@
-import {toCalendarDate} from '@hitherto/domain/dates/calendarDate';
 import {getSnapshotOptions} from '@hitherto/domain/teams/entrySnapshot';
+import {normalizeLine} from '@hitherto/domain/text/textSchemas';
 import {type ReactElement, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -70,14 +70,15 @@ export function UpdateCopySheet({entry, share, onClose}: UpdateSheetProps): Reac
 }
 
 function createFollowUpOption(followUp: FollowUp): Option<string> {
-  const {kind, text, createdAt} = getSharedFollowUpFields(followUp);
+  const {kind, text, occurredAt} = getSharedFollowUpFields(followUp);
   const {title, icon, color} = FOLLOW_UP_APPEARANCE[kind];
-  const excerpt =
-    text.length > OPTION_LABEL_LENGTH ? `${text.slice(0, OPTION_LABEL_LENGTH)}…` : text;
+  const characters = [...normalizeLine(text)];
+  const ellipsis = characters.length > OPTION_LABEL_LENGTH ? '…' : '';
+  const excerpt = characters.slice(0, OPTION_LABEL_LENGTH).join('') + ellipsis;
   return {
     value: followUp.id,
     label: excerpt || title,
-    subtitle: formatLongDate(toCalendarDate(createdAt)),
+    subtitle: formatLongDate(occurredAt),
     icon,
     color,
   };

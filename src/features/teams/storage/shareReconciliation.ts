@@ -5,7 +5,7 @@ import {entries} from '@/lib/database/schema/journal';
 import {type Share, shares} from '@/lib/database/schema/teams';
 import type {Journal} from '@/lib/journal';
 import {removeSyncItems} from '@/lib/sync/syncQueue';
-import {enqueueUnshare, hasQueuedItem, selectOwnShares} from './shareRepository';
+import {enqueueUnshare, hasQueuedItem, listOwnShares, selectOwnShares} from './shareRepository';
 import {getShareKey, type TeamSyncItem} from './teamOperations';
 import {removeFromCachedFeed} from './teamRepository';
 
@@ -28,7 +28,7 @@ export async function deleteShareRow(db: Queries, shareId: string): Promise<void
 
 /** Unshares it at once if its entry was deleted on this phone before the share was known here. */
 async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise<void> {
-  const {id, entryId, teamId, audience, snapshot} = serverShare;
+  const {id, entryId, teamId, audience, snapshot, hasCustomBody} = serverShare;
   const sharedAt = Math.floor(serverShare.sharedAt);
   await db.insert(shares).values({
     id,
@@ -37,7 +37,7 @@ async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise
     audience,
     snapshot,
     sharedAt,
-    hasCustomBody: false,
+    hasCustomBody,
     followUpIds: [],
   });
 
@@ -52,14 +52,14 @@ export function reconcileShares(journal: Journal, serverShares: SharedEntry[]): 
     const localShares = new Map((await selectOwnShares(db)).map((share) => [share.id, share]));
 
     for (const serverShare of serverShares) {
-      const {id, snapshot} = serverShare;
+      const {id, snapshot, hasCustomBody} = serverShare;
       const local = localShares.get(id);
       if (!local) await insertServerShare(db, serverShare);
       else if (
         local.queuedItems.length === 0 &&
         JSON.stringify(local.snapshot) !== JSON.stringify(snapshot)
       ) {
-        await db.update(shares).set({snapshot}).where(eq(shares.id, id));
+        await db.update(shares).set({snapshot, hasCustomBody}).where(eq(shares.id, id));
       }
     }
 
@@ -72,6 +72,21 @@ export function reconcileShares(journal: Journal, serverShares: SharedEntry[]): 
       await deleteShareRow(db, local.id);
     }
   });
+}
+
+/** Corrects `followUpIds` of each share whose count differs from the server's, as on a new phone. */
+export async function reconcileFollowUpIds(
+  journal: Journal,
+  serverShares: SharedEntry[],
+  fetchFollowUpIds: (shareId: string) => Promise<string[]>,
+): Promise<void> {
+  const serverCounts = new Map(serverShares.map(({id, followUpCount}) => [id, followUpCount]));
+  for (const {id, followUpIds, queuedItems} of await listOwnShares(journal)) {
+    const serverCount = serverCounts.get(id) ?? followUpIds.length;
+    if (queuedItems.length > 0 || serverCount === followUpIds.length) continue;
+    const serverIds = await fetchFollowUpIds(id);
+    await updateShareRow(journal, id, () => ({followUpIds: serverIds}));
+  }
 }
 
 /** Gives up on a refused item and on those queued behind it. */

@@ -1,3 +1,4 @@
+import {isCopyOutdated} from '@hitherto/domain/teams/entrySnapshot';
 import {deleteEntry, restoreEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry} from '@/features/entries/entryRepository';
 import {
@@ -13,13 +14,15 @@ import {
   recordFailedAttempt,
 } from '@/lib/sync/syncQueue';
 import {createTestEntry, createTestJournal} from '../../../../dev/testing/testJournal';
-import {discardSyncItem, reconcileShares} from './shareReconciliation';
+import {unshareFollowUpEverywhere} from '../unshareEntryEverywhere';
+import {discardSyncItem, reconcileFollowUpIds, reconcileShares} from './shareReconciliation';
 import {
   getShareableFollowUps,
   listOwnShares,
   shareEntry,
   shareFollowUp,
   unshareEntry,
+  unshareFollowUp,
   updateSharedCopy,
 } from './shareRepository';
 
@@ -48,7 +51,13 @@ async function createAcknowledgedShare() {
 
 function createServerShare(overrides = {}) {
   const fields = {id: 'team1_other', teamId: 'team1', entryId: entry.id, audience: 'team'};
-  return {...fields, sharedAt: 1.5, snapshot: {title: 'From another phone'}, ...overrides};
+  const snapshot = {title: 'From another phone'};
+  return {...fields, sharedAt: 1.5, snapshot, hasCustomBody: false, ...overrides};
+}
+
+async function createNote(content = {text: 'It rained.'}) {
+  await addNote(journal, entry.id, content);
+  return (await listFollowUps(journal, entry.id))[0];
 }
 
 test('queues one share per team, and none for a team that has the entry', async () => {
@@ -85,8 +94,7 @@ test('deleting an entry unshares it from every team, and restoring does not undo
 
 test('offers notes and fulfillments once, and no prayers or other status changes', async () => {
   const {id} = await createQueuedShare();
-  await addNote(journal, entry.id, {text: 'Already shared'});
-  await shareFollowUp(journal, id, entry, (await listFollowUps(journal, entry.id))[0]);
+  await shareFollowUp(journal, id, entry, await createNote());
   await addPrayer(journal, entry.id);
   await changeStatus(journal, entry.id, 'in_progress');
   await changeStatus(journal, entry.id, 'fulfilled');
@@ -95,7 +103,76 @@ test('offers notes and fulfillments once, and no prayers or other status changes
   expect(followUps).toMatchObject([{toStatus: 'fulfilled'}]);
 });
 
+test('shares a follow-up with the date that it happened', async () => {
+  const {id} = await createAcknowledgedShare();
+  await shareFollowUp(
+    journal,
+    id,
+    entry,
+    await createNote({text: 'Rain', occurredAt: '2020-03-29'}),
+  );
+  expect(await listSyncItems(journal.database)).toMatchObject([
+    {payload: {occurredAt: '2020-03-29'}},
+  ]);
+});
+
+describe('unsharing a follow-up', () => {
+  const unshareDeletedNote = ({id}) =>
+    journal.database.write((db) => unshareFollowUpEverywhere(db, entry.id, id));
+
+  test('is not blocked by a failed item of its share', async () => {
+    const {id} = await createAcknowledgedShare();
+    await updateSharedCopy(journal, id, entry, REQUEST);
+    await recordFailedAttempt(journal.database, (await listSyncItems(journal.database))[0], true);
+    await unshareFollowUp(journal, id, 'followUp1');
+    expect(await listSendableItems(journal.database)).toMatchObject([
+      {type: 'share.deleteFollowUp'},
+    ]);
+  });
+
+  test('is cancelled by sharing the follow-up again', async () => {
+    const [{id}, note] = [await createAcknowledgedShare(), await createNote()];
+    await unshareFollowUp(journal, id, note.id);
+    await shareFollowUp(journal, id, entry, note);
+    expect(await getQueuedTypes()).toEqual(['share.addFollowUp']);
+  });
+
+  test('replaces the queued addition of a deleted note', async () => {
+    const [{id}, note] = [await createAcknowledgedShare(), await createNote()];
+    await shareFollowUp(journal, id, entry, note);
+    await unshareDeletedNote(note);
+    expect(await getQueuedTypes()).toEqual(['share.deleteFollowUp']);
+  });
+
+  test('queues nothing for a deleted note that was never shared', async () => {
+    await createAcknowledgedShare();
+    await unshareDeletedNote(await createNote());
+    expect(await getQueuedTypes()).toEqual([]);
+  });
+
+  test('covers a deleted note that another phone shared', async () => {
+    const [serverShares, note] = [[createServerShare({followUpCount: 1})], await createNote()];
+    await reconcileShares(journal, serverShares);
+    await reconcileFollowUpIds(journal, serverShares, async () => [note.id]);
+    await unshareDeletedNote(note);
+    expect(await getQueuedTypes()).toEqual(['share.deleteFollowUp']);
+  });
+});
+
 describe('reconciling with the server', () => {
+  test('keeps a voice-only share from another phone current', async () => {
+    const snapshot = {...entry, body: 'Please pray.'};
+    await reconcileShares(journal, [createServerShare({snapshot, hasCustomBody: true})]);
+    expect(isCopyOutdated({...entry, body: ''}, (await listOwnShares(journal))[0])).toBe(false);
+  });
+
+  test('fetches no follow-up ids when the counts agree', async () => {
+    const [serverShares, fetchFollowUpIds] = [[createServerShare({followUpCount: 0})], jest.fn()];
+    await reconcileShares(journal, serverShares);
+    await reconcileFollowUpIds(journal, serverShares, fetchFollowUpIds);
+    expect(fetchFollowUpIds).not.toHaveBeenCalled();
+  });
+
   test('adds a share that was made on another phone', async () => {
     await reconcileShares(journal, [createServerShare({entryId: 'unknown'})]);
     expect(await listOwnShares(journal)).toMatchObject([{id: 'team1_other', queuedItems: []}]);

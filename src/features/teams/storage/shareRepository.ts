@@ -1,14 +1,15 @@
 import {createEntrySnapshot, type SnapshotOptions} from '@hitherto/domain/teams/entrySnapshot';
 import type {SharedFollowUp} from '@hitherto/domain/teams/shareChildren';
 import {createShareId, type ShareAudience} from '@hitherto/domain/teams/sharedEntry';
-import {desc, eq} from 'drizzle-orm/sql';
+import {desc, eq, inArray} from 'drizzle-orm/sql';
 import type {Queries} from '@/lib/database/database';
 import type {Entry, FollowUp} from '@/lib/database/schema/journal';
+import {syncItems} from '@/lib/database/schema/sync';
 import {type Share, shares} from '@/lib/database/schema/teams';
 import type {Journal} from '@/lib/journal';
-import {appendSyncItem, replaceSyncItems} from '@/lib/sync/syncQueue';
+import {appendSyncItem, removeSyncItems, replaceSyncItems} from '@/lib/sync/syncQueue';
 import {
-  getShareKey,
+  getFollowUpUnshareKey,
   selectTeamSyncItems,
   type TeamSyncItem,
   toSyncOperation,
@@ -23,6 +24,10 @@ export function hasQueuedItem(share: OwnShare, type: TeamSyncItem['type']): bool
   return share.queuedItems.some((item) => item.type === type);
 }
 
+function isItemOfShare({type, payload}: TeamSyncItem, shareId: string): boolean {
+  return type.startsWith('share.') && 'shareId' in payload && payload.shareId === shareId;
+}
+
 /** Newest first. Without `entryId`, the shares of every entry. */
 export async function selectOwnShares(db: Queries, entryId?: string): Promise<OwnShare[]> {
   const items = await selectTeamSyncItems(db);
@@ -33,7 +38,7 @@ export async function selectOwnShares(db: Queries, entryId?: string): Promise<Ow
     .orderBy(desc(shares.sharedAt));
   return rows.map((share) => ({
     ...share,
-    queuedItems: items.filter(({orderingKey}) => orderingKey === getShareKey(share.id)),
+    queuedItems: items.filter((item) => isItemOfShare(item, share.id)),
   }));
 }
 
@@ -61,11 +66,15 @@ export function shareEntry(journal: Journal, entry: Entry, request: ShareRequest
     const sharedTeamIds = getSharedTeamIds(await selectOwnShares(db, entry.id));
     for (const teamId of request.teamIds.filter((id) => !sharedTeamIds.includes(id))) {
       const shareId = createShareId(teamId, journal.createId());
-      const fields = {teamId, entryId: entry.id, audience: request.audience, snapshot};
+      const fields = {
+        teamId,
+        entryId: entry.id,
+        audience: request.audience,
+        snapshot,
+        hasCustomBody,
+      };
       const sharedAt = journal.clock.getTime();
-      await db
-        .insert(shares)
-        .values({...fields, id: shareId, sharedAt, hasCustomBody, followUpIds: []});
+      await db.insert(shares).values({...fields, id: shareId, sharedAt, followUpIds: []});
       const payload = {...fields, shareId, sharedBy: journal.uid};
       await appendSyncItem(db, toSyncOperation({type: 'share.create', payload}));
     }
@@ -94,16 +103,25 @@ export function unshareEntry(journal: Journal, shareId: string): Promise<void> {
   return journal.database.write((db) => enqueueUnshare(db, shareId));
 }
 
+function getQueuedAdditions(items: TeamSyncItem[], followUpId: string): TeamSyncItem[] {
+  return items.filter(
+    ({type, payload}) => type === 'share.addFollowUp' && payload.followUpId === followUpId,
+  );
+}
+
+/** Whether the team has the follow-up, or it is queued to be sent. */
+export function hasFollowUp(share: OwnShare, followUpId: string): boolean {
+  return (
+    share.followUpIds.includes(followUpId) ||
+    getQueuedAdditions(share.queuedItems, followUpId).length > 0
+  );
+}
+
 /** Returns the notes and fulfillments that `share` does not have yet. */
 export function getShareableFollowUps(share: OwnShare, followUps: FollowUp[]): FollowUp[] {
-  const queuedIds = share.queuedItems.flatMap(({type, payload}) =>
-    type === 'share.addFollowUp' ? [payload.followUpId] : [],
-  );
   return followUps.filter(
     ({id, kind, toStatus}) =>
-      (kind === 'note' || toStatus === 'fulfilled') &&
-      !share.followUpIds.includes(id) &&
-      !queuedIds.includes(id),
+      (kind === 'note' || toStatus === 'fulfilled') && !hasFollowUp(share, id),
   );
 }
 
@@ -115,9 +133,10 @@ export function isCurrentFulfillment(entry: Entry, followUp: FollowUp): boolean 
 export function getSharedFollowUpFields({
   kind,
   text,
+  occurredAt,
   createdAt,
 }: FollowUp): Omit<SharedFollowUp, 'id' | 'authorId'> {
-  return {kind: kind === 'note' ? 'note' : 'fulfillment', text, createdAt};
+  return {kind: kind === 'note' ? 'note' : 'fulfillment', text, occurredAt, createdAt};
 }
 
 export function shareFollowUp(
@@ -133,8 +152,24 @@ export function shareFollowUp(
     authorId: journal.uid,
     marksFulfilled: isCurrentFulfillment(entry, followUp),
   };
-  return journal.database.write((db) =>
-    appendSyncItem(db, toSyncOperation({type: 'share.addFollowUp', payload})),
+  return journal.database.write(async (db) => {
+    await removeSyncItems(db, getFollowUpUnshareKey(shareId, followUp.id));
+    await appendSyncItem(db, toSyncOperation({type: 'share.addFollowUp', payload}));
+  });
+}
+
+/** Also cancels a queued addition of the follow-up, which may already have reached the server. */
+export async function enqueueFollowUpUnshare(
+  db: Queries,
+  shareId: string,
+  followUpId: string,
+): Promise<void> {
+  const items = (await selectTeamSyncItems(db)).filter((item) => isItemOfShare(item, shareId));
+  const additionIds = getQueuedAdditions(items, followUpId).map(({id}) => id);
+  await db.delete(syncItems).where(inArray(syncItems.id, additionIds));
+  await replaceSyncItems(
+    db,
+    toSyncOperation({type: 'share.deleteFollowUp', payload: {shareId, followUpId}}),
   );
 }
 
@@ -143,10 +178,5 @@ export function unshareFollowUp(
   shareId: string,
   followUpId: string,
 ): Promise<void> {
-  return journal.database.write((db) =>
-    appendSyncItem(
-      db,
-      toSyncOperation({type: 'share.deleteFollowUp', payload: {shareId, followUpId}}),
-    ),
-  );
+  return journal.database.write((db) => enqueueFollowUpUnshare(db, shareId, followUpId));
 }

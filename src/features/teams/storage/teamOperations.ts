@@ -8,12 +8,13 @@ import type {
   NewShare,
   NewSharedFollowUp,
   PrayerChange,
+  ShareUpdate,
 } from '../firestore/shareWrites';
 
 /** The payload of each queued operation. Both are part of the database format. */
 export interface TeamPayloads {
   'share.create': NewShare;
-  'share.update': Pick<NewShare, 'shareId' | 'snapshot'> & {hasCustomBody: boolean};
+  'share.update': ShareUpdate;
   'share.delete': Pick<NewShare, 'shareId'>;
   'share.addFollowUp': NewSharedFollowUp;
   'share.deleteFollowUp': Pick<NewSharedFollowUp, 'shareId' | 'followUpId'>;
@@ -37,8 +38,15 @@ export function getShareKey(shareId: string): string {
   return `${KEY_PREFIX}share/${shareId}`;
 }
 
+/** Apart from the share's key, so that no failed item of the share blocks the unshare. */
+export function getFollowUpUnshareKey(shareId: string, followUpId: string): string {
+  return `${KEY_PREFIX}followUp/${shareId}/${followUpId}`;
+}
+
 function getOrderingKey({type, payload}: TeamOperation): string {
   switch (type) {
+    case 'share.deleteFollowUp':
+      return getFollowUpUnshareKey(payload.shareId, payload.followUpId);
     case 'comment.create':
     case 'comment.delete':
       return `${KEY_PREFIX}comment/${payload.commentId}`;

@@ -27,15 +27,22 @@ function createInvitation(teamName: string, code: string): string {
   ].join('\n\n');
 }
 
-function InviteCode({teamName, code}: {teamName: string; code: string}): ReactElement {
+interface InviteCodeProps {
+  teamName: string;
+  code: string;
+  onClose: () => void;
+}
+
+function InviteCode({teamName, code, onClose}: InviteCodeProps): ReactElement {
   const copy = useAction(async () => {
     await setStringAsync(code);
     showToast({message: 'Code copied'});
   }, 'The code wasn’t copied. Please try again.');
-  const share = useAction(
-    () => Share.share({message: createInvitation(teamName, code)}),
-    'Sharing isn’t available. Copy the code instead.',
-  );
+  const share = useAction(() => {
+    // iOS presents the system share sheet behind an open Sheet.
+    onClose();
+    return Share.share({message: createInvitation(teamName, code)});
+  }, 'Sharing isn’t available. Copy the code instead.');
   return (
     <>
       <Card isFeatured>
@@ -88,7 +95,11 @@ export function InviteSheet({team, onClose}: {team: Team; onClose: () => void}):
         {(data) =>
           data && (
             <>
-              <InviteCode teamName={team.name} code={formatInviteCode(data.inviteCode)} />
+              <InviteCode
+                teamName={team.name}
+                code={formatInviteCode(data.inviteCode)}
+                onClose={onClose}
+              />
               <Button
                 label="Replace code"
                 icon="refresh"

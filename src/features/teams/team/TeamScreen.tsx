@@ -1,8 +1,6 @@
 import {isTeamLeader, type Team} from '@hitherto/domain/teams/team';
-import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {Notice} from '@/components/ui/Notice';
 import {Screen, ScreenScrollView} from '@/components/ui/Screen';
 import {HeaderButton, ScreenHeader} from '@/components/ui/ScreenHeader';
 import {SegmentedControl} from '@/components/ui/SegmentedControl';
@@ -11,9 +9,9 @@ import {TeamThemes} from '@/features/insights/TeamThemes';
 import {formatCount} from '@/lib/formatting';
 import {contentColumn, spacing} from '@/styles/tokens';
 import {TeamFeed} from '../feed/TeamFeed';
-import {useReports} from '../hooks/serverQueries';
 import {InviteSheet} from './InviteSheet';
 import {MemberList} from './MemberList';
+import {ReportsNotice} from './ReportsNotice';
 import {TeamMenuButton} from './TeamMenuButton';
 import {TeamRoute} from './TeamRoute';
 
@@ -22,19 +20,6 @@ const SEGMENTS = [
   {value: 'themes', label: 'Themes'},
   {value: 'members', label: 'Members'},
 ] as const;
-
-function ReportsNotice({teamId}: {teamId: string}): ReactElement | null {
-  const {data: reports = []} = useReports(teamId);
-  if (reports.length === 0) return null;
-  return (
-    <Notice
-      icon="flag"
-      color="word"
-      title={`${formatCount(reports.length, 'report')} to review`}
-      action={{label: 'Review', onPress: () => router.navigate(`/teams/${teamId}/reports`)}}
-    />
-  );
-}
 
 function TeamContent({team}: {team: Team}): ReactElement {
   const isLeader = isTeamLeader(team, useJournal().uid);
