@@ -73,6 +73,12 @@ describe('themes', () => {
     expect(await getThemeLabels(['a child', 'the children', 'the children'])).toEqual(['Children']);
   });
 
+  test('never labels a word with a key that no entry spells', async () => {
+    expect(await getThemeLabels(['the Philippines', 'philippines', 'PHILIPPINES'])).toEqual([
+      'Philippines',
+    ]);
+  });
+
   test('ranks a distinctive word above a more frequent everyday word', async () => {
     const narration = `${FILLER} `.repeat(40);
     const items = [...repeat(`${narration} money`, 5), ...repeat(`${narration} harvest`, 4)];

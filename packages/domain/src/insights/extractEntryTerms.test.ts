@@ -5,8 +5,8 @@ const extract = (fields) =>
   extractEntryTerms({title: '', body: '', tags: [], transcripts: [], ...fields});
 
 function getWords(body) {
-  const {singleWords, repeatedWords} = extract({body});
-  return [...singleWords, ...repeatedWords];
+  const {wordKeys, wordSpellings} = extract({body});
+  return wordKeys.map((key) => wordSpellings.find((word) => word.key === key)?.text ?? key);
 }
 
 test('drops stop words and narration', () => {
@@ -31,10 +31,7 @@ test.each([
   ['José', 'Jose'],
   ['Sarah', 'Sarah’s'],
 ])('merges "%s" with "%s"', (firstForm, secondForm) => {
-  expect(extract({body: `${firstForm} and ${secondForm}`})).toMatchObject({
-    singleWords: [],
-    repeatedWords: [firstForm],
-  });
+  expect(getWords(`${firstForm} and ${secondForm}`)).toEqual([firstForm]);
 });
 
 test.each([
@@ -80,7 +77,7 @@ test('gives the same terms for uppercase text with other spacing and line ends',
 });
 
 test('includes the title and transcripts', () => {
-  expect(extract({title: 'A lamp', transcripts: ['the harvest']}).singleWords).toEqual([
+  expect(extract({title: 'A lamp', transcripts: ['the harvest']}).wordKeys).toEqual([
     'lamp',
     'harvest',
   ]);
@@ -88,8 +85,8 @@ test('includes the title and transcripts', () => {
 
 test('counts a transcript once when it was appended to the body', () => {
   expect(extract({body: 'The harvest came.', transcripts: ['the harvest came']})).toMatchObject({
-    singleWords: ['harvest'],
-    repeatedWords: [],
+    wordKeys: ['harvest'],
+    repeatedKeys: [],
   });
 });
 

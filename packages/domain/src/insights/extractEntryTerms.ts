@@ -1,6 +1,7 @@
 import {normalizeLine} from '../text/textSchemas';
+import type {Spelling} from './spellingCounter';
 import {splitWords} from './splitWords';
-import {getWordKey} from './termKeys';
+import {getTagKey, getWordKey} from './termKeys';
 
 export interface EntryText {
   title: string;
@@ -9,17 +10,20 @@ export interface EntryText {
   transcripts: string[];
 }
 
-/** What theme extraction needs of one entry. The word lists hold one written form per word. */
+/** What theme extraction needs of one entry. It holds keys, so a recompute needs no lemma lookup. */
 export interface EntryTerms {
   /** The length of the text in words, with stop words. */
   wordCount: number;
-  singleWords: string[];
-  repeatedWords: string[];
-  tags: string[];
+  /** Distinct. */
+  wordKeys: string[];
+  /** The `wordKeys` that occur more than once. */
+  repeatedKeys: string[];
+  /** The first spelling of each word, unless it equals the key. */
+  wordSpellings: Spelling[];
+  tagSpellings: Spelling[];
 }
 
-interface WordUsage {
-  form: string;
+interface WordUsage extends Spelling {
   count: number;
 }
 
@@ -30,7 +34,7 @@ function countWords(words: string[]): Map<string, WordUsage> {
     if (key === undefined) continue;
     const usage = usageByKey.get(key);
     if (usage) usage.count++;
-    else usageByKey.set(key, {form: word, count: 1});
+    else usageByKey.set(key, {key, text: word, count: 1});
   }
   return usageByKey;
 }
@@ -41,16 +45,20 @@ export function extractEntryTerms({title, body, tags, transcripts}: EntryText): 
 
   // A transcript is usually also appended to the body, so the two counts are not added.
   const usageByKey = countWords(writtenWords);
-  for (const [key, {form, count}] of countWords(spokenWords)) {
-    const written = usageByKey.get(key) ?? {form, count};
-    usageByKey.set(key, {form: written.form, count: Math.max(written.count, count)});
+  for (const [key, spoken] of countWords(spokenWords)) {
+    const written = usageByKey.get(key) ?? spoken;
+    usageByKey.set(key, {...written, count: Math.max(written.count, spoken.count)});
   }
 
   const usages = [...usageByKey.values()];
   return {
     wordCount: Math.max(writtenWords.length, spokenWords.length),
-    singleWords: usages.filter(({count}) => count === 1).map(({form}) => form),
-    repeatedWords: usages.filter(({count}) => count > 1).map(({form}) => form),
-    tags: tags.map(normalizeLine).filter(Boolean),
+    wordKeys: [...usageByKey.keys()],
+    repeatedKeys: usages.filter(({count}) => count > 1).map(({key}) => key),
+    wordSpellings: usages.filter(({key, text}) => text !== key).map(({key, text}) => ({key, text})),
+    tagSpellings: tags
+      .map(normalizeLine)
+      .filter(Boolean)
+      .map((text) => ({key: getTagKey(text), text})),
   };
 }

@@ -43,7 +43,7 @@ const NARRATION = `
   step laying laid inch notion direction`;
 
 /** Where things happen in most stories. These rank lower, but can still be themes. */
-const SCENERY = new Set(
+const SETTING_WORDS = new Set(
   `apartment arm bathroom bed bedroom building car chair couch desk dress eye face foot friend
   furniture ground hair hall hallway hand house kid kitchen paper stair street table wall window`.split(
     /\s+/,
@@ -56,6 +56,6 @@ export function isStopWord(lemma: string): boolean {
   return STOP_WORDS.has(lemma);
 }
 
-export function isScenery(lemma: string): boolean {
-  return SCENERY.has(lemma);
+export function isSettingWord(lemma: string): boolean {
+  return SETTING_WORDS.has(lemma);
 }

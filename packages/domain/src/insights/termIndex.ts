@@ -2,7 +2,7 @@ import type {CalendarDate} from '../dates/calendarDate';
 import type {Passage} from '../scripture/scriptureRef';
 import type {Citation} from './citedScriptures';
 import type {EntryTerms} from './extractEntryTerms';
-import {getTagKey, getWordKey} from './termKeys';
+import {SpellingCounter, type SpellingCount} from './spellingCounter';
 
 export interface DatedEntryTerms {
   id: string;
@@ -11,22 +11,22 @@ export interface DatedEntryTerms {
   scriptureRefs?: Passage[];
 }
 
-/** One spelling of a term, as a word or as a tag. */
-export interface TermForm {
-  text: string;
-  entryCount: number;
-  term: Term;
-}
-
 /** A word with all its forms, together with the tag of the same name. */
 export interface Term {
   key: string;
   /** Ascending indexes into `TermIndex.entryIds`. */
   entryIndexes: number[];
+  /** The number of entries that use the word. */
+  wordEntryCount: number;
   /** The number of entries that use the word more than once. */
   repeatedEntryCount: number;
-  wordForms: TermForm[];
-  tagForms: TermForm[];
+  /** The other entries that use the word spell it as `key`. */
+  wordSpellings: SpellingCount[];
+  tagSpellings: SpellingCount[];
+}
+
+function incrementCount(countByKey: Map<string, number>, key: string): void {
+  countByKey.set(key, (countByKey.get(key) ?? 0) + 1);
 }
 
 /** An inverted index of a journal, or of a team's shared entries. */
@@ -34,11 +34,13 @@ export class TermIndex {
   readonly entryIds: string[] = [];
   readonly entryDates: CalendarDate[] = [];
   readonly entryWordCounts: number[] = [];
-  readonly termsByKey = new Map<string, Term>();
   readonly citations: Citation[] = [];
   wordCount = 0;
-  private readonly wordForms = new Map<string, TermForm>();
-  private readonly tagForms = new Map<string, TermForm>();
+  private readonly entryIndexesByKey = new Map<string, number[]>();
+  private readonly repeatedEntryCountByKey = new Map<string, number>();
+  private readonly tagOnlyEntryCountByKey = new Map<string, number>();
+  private readonly wordSpellings = new SpellingCounter();
+  private readonly tagSpellings = new SpellingCounter();
 
   /** Entries must be added in ascending order of `occurredAt`. */
   addEntry({id, occurredAt, terms, scriptureRefs = []}: DatedEntryTerms): void {
@@ -47,49 +49,44 @@ export class TermIndex {
     this.entryWordCounts.push(terms.wordCount);
     this.wordCount += terms.wordCount;
 
-    this.addWords(terms.singleWords, entryIndex, 0);
-    this.addWords(terms.repeatedWords, entryIndex, 1);
-    for (const tag of terms.tags) this.addTag(tag, entryIndex);
+    this.addPostings(terms.wordKeys, entryIndex);
+    for (const key of terms.repeatedKeys) incrementCount(this.repeatedEntryCountByKey, key);
+    this.wordSpellings.addSpellings(terms.wordSpellings);
+    this.tagSpellings.addSpellings(terms.tagSpellings);
+    for (const {key} of terms.tagSpellings) this.addTagPosting(key, entryIndex);
     for (const passage of scriptureRefs) this.citations.push({entryIndex, passage});
   }
 
-  /** Takes most of a recompute's time. An entry has one word per term, so none is a duplicate. */
-  private addWords(words: string[], entryIndex: number, repetitionCount: 0 | 1): void {
-    const {wordForms} = this;
-    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-      const form = wordForms.get(words[wordIndex]!) ?? this.addWordForm(words[wordIndex]!);
-      form.entryCount++;
-      form.term.entryIndexes.push(entryIndex);
-      form.term.repeatedEntryCount += repetitionCount;
+  /** Returns the terms of at least `minEntryCount` entries, in order of first use. */
+  listTerms(minEntryCount: number): Term[] {
+    const terms: Term[] = [];
+    this.entryIndexesByKey.forEach((entryIndexes, key) => {
+      if (entryIndexes.length < minEntryCount) return;
+      terms.push({
+        key,
+        entryIndexes,
+        wordEntryCount: entryIndexes.length - (this.tagOnlyEntryCountByKey.get(key) ?? 0),
+        repeatedEntryCount: this.repeatedEntryCountByKey.get(key) ?? 0,
+        wordSpellings: this.wordSpellings.listCounts(key),
+        tagSpellings: this.tagSpellings.listCounts(key),
+      });
+    });
+    return terms;
+  }
+
+  /** Runs once per word of the journal, so it allocates nothing for a known key. */
+  private addPostings(keys: string[], entryIndex: number): void {
+    const {entryIndexesByKey} = this;
+    for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+      const entryIndexes = entryIndexesByKey.get(keys[keyIndex]!);
+      if (entryIndexes) entryIndexes.push(entryIndex);
+      else entryIndexesByKey.set(keys[keyIndex]!, [entryIndex]);
     }
   }
 
-  private addTag(tag: string, entryIndex: number): void {
-    const form = this.tagForms.get(tag) ?? this.addTagForm(tag);
-    form.entryCount++;
-    if (form.term.entryIndexes.at(-1) !== entryIndex) form.term.entryIndexes.push(entryIndex);
-  }
-
-  private addWordForm(text: string): TermForm {
-    const form = {text, entryCount: 0, term: this.getTerm(getWordKey(text) ?? text)};
-    form.term.wordForms.push(form);
-    this.wordForms.set(text, form);
-    return form;
-  }
-
-  private addTagForm(text: string): TermForm {
-    const form = {text, entryCount: 0, term: this.getTerm(getTagKey(text))};
-    form.term.tagForms.push(form);
-    this.tagForms.set(text, form);
-    return form;
-  }
-
-  private getTerm(key: string): Term {
-    let term = this.termsByKey.get(key);
-    if (!term) {
-      term = {key, entryIndexes: [], repeatedEntryCount: 0, wordForms: [], tagForms: []};
-      this.termsByKey.set(key, term);
-    }
-    return term;
+  private addTagPosting(key: string, entryIndex: number): void {
+    if (this.entryIndexesByKey.get(key)?.at(-1) === entryIndex) return;
+    this.addPostings([key], entryIndex);
+    incrementCount(this.tagOnlyEntryCountByKey, key);
   }
 }
