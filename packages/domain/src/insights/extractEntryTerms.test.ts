@@ -66,6 +66,15 @@ test('keeps "Holy Spirit" as one term', () => {
   expect(getWords('I heard the Holy\n Spirit')).toEqual(['Holy Spirit']);
 });
 
+test('reads neither "mother" nor "law" in the name of an in-law', () => {
+  expect(getWords('My mother-in-law and my in-laws')).toEqual(['mother-in-law', 'in-law']);
+});
+
+test.each(['mother-in-law', 'Holy Spirit'])('gives "%s" one key as a tag and a word', (text) => {
+  const {wordKeys, tagSpellings} = extract({body: text, tags: [text]});
+  expect(wordKeys).toEqual([tagSpellings[0].key]);
+});
+
 test('ignores links and the book of a scripture reference', () => {
   expect(getWords('See John 3:16 and https://example.com/river')).toEqual([]);
 });

@@ -1,12 +1,19 @@
 import {MAX_TAG_LENGTH} from '../entries/limits';
 import {isCommonWord} from './lexicon';
 
-const COMPOUNDS = ['holy spirit', 'holy ghost', 'living room', 'dining room', 'parking lot'];
+const COMPOUNDS = [
+  'holy spirit',
+  'holy ghost',
+  'living room',
+  'dining room',
+  'parking lot',
+  'in-law',
+];
 const COMPOUND_PATTERN = COMPOUNDS.join('|').replace(/ /g, '\\s+');
 
 /** Matches a link, a scripture reference, a word with its apostrophes, or the end of a sentence. */
 const TOKEN_PATTERN = new RegExp(
-  `https?://\\S+|(${COMPOUND_PATTERN}|\\p{L}[\\p{L}\\p{M}]*)(['’]\\p{L}+|\\.? +\\d+:\\d+)?|[.!?:"“\\n]`,
+  `https?://\\S+|(${COMPOUND_PATTERN}|\\p{L}[\\p{L}\\p{M}]*(?:-in-law)?)(['’]\\p{L}+|\\.? +\\d+:\\d+)?|[.!?:"“\\n]`,
   'giu',
 );
 

@@ -14,6 +14,7 @@ function getLemmaKey(word: string): string {
     word
       .normalize('NFD')
       .replace(/[\u0300-\u036f]/g, '')
+      .replace(/-/g, ' ')
       .replace(/^(.{2,}[^s])s$/, '$1')
   );
 }
