@@ -62,7 +62,8 @@ export function ThemeChart({themes, entryDates}: ThemeChartProps): ReactElement 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const theme = themes.find(({key}) => key === selection.themeKey) ?? themes[0]!;
-  const {yearsBack} = selection;
+  // A refresh, a deletion or hiding can remove the selected theme.
+  const yearsBack = theme.key === selection.themeKey ? selection.yearsBack : 0;
   // The first page ends at the theme's latest entry, so that it is never empty.
   const latestDate = entryDates[theme.entryIndexes.at(-1)!]!;
   const lastMonth = getMonthStart(latestDate, -CHART_MONTH_COUNT * yearsBack);
@@ -104,7 +105,7 @@ export function ThemeChart({themes, entryDates}: ThemeChartProps): ReactElement 
           label="Earlier months"
           icon="chevron-back"
           isDisabled={!hasEarlierEntries}
-          onPress={() => setSelection({...selection, yearsBack: yearsBack + 1})}
+          onPress={() => setSelection({themeKey: theme.key, yearsBack: yearsBack + 1})}
         />
         <AppText variant="captionStrong" color="textSecondary" isCentered>
           {formatShortMonth(firstMonth)} – {formatShortMonth(lastMonth)}
@@ -113,7 +114,7 @@ export function ThemeChart({themes, entryDates}: ThemeChartProps): ReactElement 
           label="Later months"
           icon="chevron-forward"
           isDisabled={yearsBack === 0}
-          onPress={() => setSelection({...selection, yearsBack: yearsBack - 1})}
+          onPress={() => setSelection({themeKey: theme.key, yearsBack: yearsBack - 1})}
         />
       </Row>
       {isPickerOpen && (

@@ -66,6 +66,25 @@ test('hides a theme until the user shows it again', async () => {
   expect(await findButton(RIVER_THEME)).toBeVisible();
 });
 
+test('charts the latest months of the next theme when the charted one is hidden', async () => {
+  await launchSignedIn({
+    account: {premiumState: 'trial'},
+    initialUrl: '/insights',
+    async arrange(journal) {
+      for (const occurredAt of ['2024-06-01', '2026-06-01', '2026-06-02', '2026-07-01']) {
+        await createTestEntry(journal, {title: 'A river', body: '', occurredAt});
+      }
+      for (const occurredAt of ['2026-08-01', '2026-08-20']) {
+        await createTestEntry(journal, {title: 'A lamp', body: 'A lamp.', occurredAt});
+      }
+    },
+  });
+  await pressControl('Earlier months');
+  await pressControl('River, 4 entries');
+  await pressControl('Hide this theme');
+  expect(await findButton('August 2026, 2 entries')).toBeVisible();
+});
+
 test('counts a new entry on demand, once an hour', async () => {
   const app = await launchInsights();
   await findButton(RIVER_THEME);
