@@ -5,9 +5,10 @@ import type {Passage} from '@hitherto/domain/scripture/scriptureRef';
 import type {QueryTerm} from './extractQueryTerms';
 import type {VerseIndex} from './verseIndex';
 
-// A verse number and three letters are required: "met John 3 times" and "it is 3:16" cite nothing.
+// "met John 3 times" and "it is 3:16" cite nothing, so the pattern requires a verse number, and
+// accepts only the two-letter abbreviations that are not words.
 const CITATION_PATTERN =
-  /\b(?:(?:(?:[1-3]|i{1,3}|1st|2nd|3rd) ?)?(?:songs? of )?[a-z]{3,15}\.? ?\d{1,3}:\d{1,3}(?:[-–]\d{1,3})?(?!\d| ?[ap]\.?m\b)|psalms? \d{1,3}\b(?!:))/gi;
+  /\b(?:(?:(?:[1-3]|i{1,3}|1st|2nd|3rd) ?)?(?:songs? of )?(?:[a-z]{3,15}|ps|jn|mt|mk|lk)\.? ?\d{1,3}:\d{1,3}(?:[-–]\d{1,3})?(?!\d| ?[ap]\.?m\b)|psalms? \d{1,3}\b(?!:))/gi;
 /** Higher than the score that keywords give a verse. */
 const CITATION_WEIGHT = 1e6;
 

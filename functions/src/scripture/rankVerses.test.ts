@@ -37,6 +37,13 @@ test('ranks a verse that the text cites first', () => {
   expect(verse).toMatchObject({osisId: '2Kgs.6.16', matchedWords: ['2 Kings 6:16']});
 });
 
+test.each([
+  ['Ps. 46:10', 'Ps.46.10'],
+  ['1 Jn 1:9', '1John.1.9'],
+])('reads the abbreviated citation %s', (citation, expectedOsisId) => {
+  expect(rankOsisIds(citation)).toEqual([expectedOsisId]);
+});
+
 test('does not match the book name of a citation as a word', () => {
   expect(rankOsisIds('Isaiah 43:19')).toEqual(['Isa.43.19']);
 });
