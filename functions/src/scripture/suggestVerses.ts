@@ -14,18 +14,23 @@ export function defineSuggestVerses(
 ): CallableFunction<unknown, Promise<SuggestVersesResponse>> {
   let index: VerseIndex | undefined;
 
-  return defineCallable(suggestVersesRequestSchema, async ({queryText}, uid) => {
-    await assertPremiumAccess(uid);
-    if (queryText.length > MAX_QUERY_LENGTH) {
-      throw createRefusal(
-        'invalid-argument',
-        'query_too_long',
-        `queryText length ${queryText.length} exceeds MAX_QUERY_LENGTH ${MAX_QUERY_LENGTH}`,
-      );
-    }
-    // Every function's process loads this module, so the ranker and its index load on first use.
-    const {rankVerses} = await import('./rankVerses');
-    index ??= loadVerseIndex(indexDirectory);
-    return {verses: rankVerses(index, queryText)};
-  });
+  return defineCallable(
+    suggestVersesRequestSchema,
+    async ({queryText}, uid) => {
+      await assertPremiumAccess(uid);
+      if (queryText.length > MAX_QUERY_LENGTH) {
+        throw createRefusal(
+          'invalid-argument',
+          'query_too_long',
+          `queryText length ${queryText.length} exceeds MAX_QUERY_LENGTH ${MAX_QUERY_LENGTH}`,
+        );
+      }
+      // Every function's process loads this module, so the ranker and its index load on first use.
+      const {rankVerses} = await import('./rankVerses');
+      index ??= loadVerseIndex(indexDirectory);
+      return {verses: rankVerses(index, queryText)};
+    },
+    // The process peaks near 200 MB, which leaves the default 256 MiB no room for concurrent calls.
+    {memory: '512MiB'},
+  );
 }
