@@ -3,6 +3,7 @@ import {teamThemesSchema} from '@hitherto/domain/insights/teamThemes';
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import {onDocumentWritten} from 'firebase-functions/firestore';
 import {isDeepStrictEqual} from 'node:util';
+import {getTeamRef} from '../teams/references';
 import {getThemesRef, isFieldAfter, markThemesStale, recomputeTeamThemes} from './teamThemeStore';
 
 const THEME_SOURCE_FIELDS = ['title', 'body', 'tags', 'occurredAt'].map((key) => `snapshot.${key}`);
@@ -15,6 +16,8 @@ async function handleSharedText(teamId: string): Promise<void> {
 }
 
 async function handleUnshare(teamId: string, share: DocumentSnapshot): Promise<void> {
+  // Deleting a team deletes each of its shares, and none of them needs a computation.
+  if (!(await getTeamRef(teamId).get()).exists) return;
   const stored = await getThemesRef(teamId).get();
   const {shareIds} = teamThemesSchema.parse(stored.data() ?? {});
   // When a member leaves, the first computation covers all of their shares.
