@@ -6,6 +6,8 @@ import type {Journal} from '@/lib/journal';
 
 /** Returns the ids of the entries with a reference that shares a verse with `passage`. */
 export async function listPassageEntryIds(journal: Journal, passage: Passage): Promise<string[]> {
+  // SQLite selects a partial index only for a literal, not for a bound parameter.
+  const hasRefs = sql`${entries.scriptureRefs} <> '[]'`;
   const hasOverlappingRef = sql`exists (
     select 1 from json_each(${entries.scriptureRefs})
     where value ->> 'book' = ${passage.book}
@@ -16,7 +18,7 @@ export async function listPassageEntryIds(journal: Journal, passage: Passage): P
     db
       .select({id: entries.id})
       .from(entries)
-      .where(and(isNull(entries.deletedAt), hasOverlappingRef)),
+      .where(and(isNull(entries.deletedAt), hasRefs, hasOverlappingRef)),
   );
   return rows.map(({id}) => id);
 }
