@@ -1,9 +1,12 @@
 import {MAX_SCRIPTURE_REF_COUNT} from '@hitherto/domain/entries/limits';
 import {act, screen} from '@testing-library/react-native';
+import {setStringAsync} from 'expo-clipboard';
 import {getEntry} from '@/features/entries/entryRepository';
 import {media} from '@/lib/database/schema/journal';
 import {fillField, launchSignedIn, pressControl} from '../../../dev/testing/renderApp';
 import {addTestMedia, createTestEntry} from '../../../dev/testing/testJournal';
+
+jest.mock('expo-clipboard');
 
 const ENTRY_ID = 'entry';
 const JOHN_3_16 = {book: 'John', chapter: 3, verseStart: 16, verseEnd: null, source: 'manual'};
@@ -104,6 +107,18 @@ test('opens a reference in its chapter, with the other entries on that passage',
   await pressControl('Other entries · 1', 'tab');
 
   expect(await screen.findByText('By night')).toBeVisible();
+});
+
+test('copies a passage with its reference, and without the note on an empty verse', async () => {
+  await launchSignedIn({initialUrl: '/passages/Luke.17.35-37'});
+  await pressControl('Copy passage');
+
+  expect(await screen.findByText('Passage copied')).toBeVisible();
+  expect(setStringAsync).toHaveBeenCalledWith(
+    expect.stringMatching(
+      /^There will be two .* left\.” They, answering, .*\nLuke 17:35–37 \(WEB\)$/,
+    ),
+  );
 });
 
 test('opens the Paywall when a free user chooses Suggest', async () => {
