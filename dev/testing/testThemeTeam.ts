@@ -15,7 +15,7 @@ const SHARED_TEXTS = [
   ['The river under the door', 'Everything that the water touched turned green.'],
 ];
 
-export interface ThemeTeam {
+interface ThemeTeam {
   teamId: string;
   /** Shares the next text and waits until the themes document counts it. */
   shareNextText(): Promise<DocumentReference>;

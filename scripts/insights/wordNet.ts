@@ -16,7 +16,7 @@ const CLASS_BY_SYNSET_TYPE: Record<string, WordClass> = {
 };
 
 /** The weight of each class of one lemma: its tagged occurrences, plus a little per sense. */
-export type ClassWeights = Map<WordClass, number>;
+type ClassWeights = Map<WordClass, number>;
 
 export function readRows(fileName: string): string[][] {
   const lines = readFileSync(path.join(WORDNET_DIRECTORY, fileName), 'utf8').split('\n');

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {ROOT_DIRECTORY} from '../paths';
 
-export const BIBLE_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'data', 'bible');
+const BIBLE_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'data', 'bible');
 export const BIBLE_TEXT_PATH = path.join(BIBLE_DATA_DIRECTORY, 'worldEnglishBible.tsv');
 export const NAVES_TOPICS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'navesTopics.tsv');
 export const MODERN_TOPICS_PATH = path.join(BIBLE_DATA_DIRECTORY, 'modernTopics.tsv');

@@ -23,10 +23,10 @@ function scoreVerses(verseCount: number, queryTerms: QueryTerm[]): Float32Array 
   const keywordFlags = new Uint8Array(verseCount);
   for (const {postings, weight, isKeyword} of queryTerms) {
     const {verseIndexes, weights, directCount} = postings;
-    for (let position = 0; position < verseIndexes.length; position++) {
-      const verseIndex = verseIndexes[position]!;
-      scores[verseIndex]! += weight * weights[position]!;
-      if (isKeyword && position < directCount) keywordFlags[verseIndex] = 1;
+    for (let postingIndex = 0; postingIndex < verseIndexes.length; postingIndex++) {
+      const verseIndex = verseIndexes[postingIndex]!;
+      scores[verseIndex]! += weight * weights[postingIndex]!;
+      if (isKeyword && postingIndex < directCount) keywordFlags[verseIndex] = 1;
     }
   }
   for (let verseIndex = 0; verseIndex < verseCount; verseIndex++) {
@@ -44,12 +44,12 @@ function insertVerse(topVerses: ScoredVerse[], verse: ScoredVerse): ScoredVerse[
 
 function selectTopVerses(verses: BibleVerse[], scores: Float32Array): ScoredVerse[] {
   let topVerses: ScoredVerse[] = [];
-  let scoreToBeat = 0;
+  let thresholdScore = 0;
   for (let verseIndex = 0; verseIndex < scores.length; verseIndex++) {
     const score = scores[verseIndex]!;
-    if (score <= scoreToBeat) continue;
+    if (score <= thresholdScore) continue;
     topVerses = insertVerse(topVerses, {...verses[verseIndex]!, verseIndex, score});
-    scoreToBeat = topVerses[MAX_SUGGESTION_COUNT - 1]?.score ?? 0;
+    thresholdScore = topVerses[MAX_SUGGESTION_COUNT - 1]?.score ?? 0;
   }
   return topVerses;
 }

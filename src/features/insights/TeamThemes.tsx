@@ -32,7 +32,7 @@ function ThemeBars({teamId, themes}: TeamThemesProps & {themes: TeamTheme[]}): R
     <Card>
       {orderThemes(themes, ({shareIndexes}) => shareIndexes.length).map((theme, themeIndex) => (
         <CountBar
-          key={theme.label}
+          key={theme.words[0]}
           title={theme.label}
           detail={describeTheme(theme)}
           entryCount={theme.shareIndexes.length}

@@ -17,7 +17,7 @@ export type EntrySelector = {
   monthStart?: CalendarDate;
 };
 
-export interface EntrySelection {
+interface EntrySelection {
   title: string;
   icon: IconName;
   entryCount: number;

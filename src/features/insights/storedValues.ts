@@ -2,7 +2,7 @@ import type {Patterns} from '@hitherto/domain/insights/computePatterns';
 import type {HiddenTheme} from '@hitherto/domain/insights/hiddenTheme';
 import type {StoredValue} from '@/lib/database/storedValue';
 
-export interface InsightsResult {
+interface InsightsResult {
   patterns: Patterns;
   computedAt: number;
 }

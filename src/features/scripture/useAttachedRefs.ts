@@ -5,7 +5,7 @@ import type {Passage, ScriptureRef} from '@hitherto/domain/scripture/scriptureRe
 import {useController, useFormContext} from 'react-hook-form';
 import {showToast} from '@/context/toast';
 
-export interface AttachedRefs {
+interface AttachedRefs {
   scriptureRefs: ScriptureRef[];
   hasPassage: (passage: Passage) => boolean;
   /** Returns whether the entry now has the passage. At the limit, a toast says why it does not. */

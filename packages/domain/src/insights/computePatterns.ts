@@ -7,7 +7,7 @@ import {MIN_THEME_ENTRY_COUNT} from './limits';
 import {type RankedTerm, rankTerms} from './rankTerms';
 import type {TermIndex} from './termIndex';
 
-export interface TermLabel {
+interface TermLabel {
   key: string;
   label: string;
 }

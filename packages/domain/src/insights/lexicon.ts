@@ -4,7 +4,7 @@ import {getBaseFormCandidates} from './inflection';
 /** The class of a lemma's most frequent sense. */
 export type WordClass = 'concreteNoun' | 'abstractNoun' | 'verb' | 'adjective' | 'adverb' | 'name';
 
-export interface LemmaInfo {
+interface LemmaInfo {
   wordClass: WordClass;
   /** The share of everyday English words that are a form of this lemma. */
   frequency: number;

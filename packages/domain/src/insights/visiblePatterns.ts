@@ -24,7 +24,7 @@ export interface VisiblePatterns extends Pick<Patterns, 'entryIds' | 'entryDates
   scriptures: TermUsage[];
 }
 
-export interface PatternFilter {
+interface PatternFilter {
   existingEntryIds: Set<string>;
   hiddenTermKeys: Set<string>;
 }

@@ -88,7 +88,7 @@ const FULL_NAME_BY_SPELLING = new Map([
   ...BOOKS.map(({book, name}) => [parseBookKey(book).name, name] as const),
 ]);
 
-export interface BookMatches {
+interface BookMatches {
   /** The OSIS ids that the text can name, in canonical order. */
   books: string[];
   /** The ids that match when ordinals are ignored, as 1 John does for `4 John`. */

@@ -5,7 +5,7 @@ import type {Passage} from './scriptureRef';
 import {findPassageError} from './validatePassage';
 import {getChapterCount} from './versification';
 
-export const MAX_REFERENCE_LENGTH = 80;
+const MAX_REFERENCE_LENGTH = 80;
 const MAX_LISTED_BOOK_COUNT = 6;
 
 export type ParseResult =

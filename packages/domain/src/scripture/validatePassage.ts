@@ -1,5 +1,6 @@
 import {getBookName} from './bookNames';
 import {formatChapter, formatScriptureRef} from './formatScriptureRef';
+import {createPassage, getLastVerse} from './passages';
 import type {Passage} from './scriptureRef';
 import {getChapterCount, getVerseCount} from './versification';
 
@@ -27,7 +28,7 @@ const EMPTY_VERSE_NOTES: Record<string, string> = {
 export function explainEmptyVerse(book: string, chapter: number, verse: number): string | null {
   const note = EMPTY_VERSE_NOTES[`${book}.${chapter}.${verse}`];
   if (!note) return null;
-  return `${formatScriptureRef({book, chapter, verseStart: verse, verseEnd: null})} ${note}`;
+  return `${formatScriptureRef(createPassage({book, chapter}, verse))} ${note}`;
 }
 
 function findChapterError(book: string, chapter: number): string | null {
@@ -37,8 +38,9 @@ function findChapterError(book: string, chapter: number): string | null {
   return `${getBookName(book)} has ${chapterCount === 1 ? 'one chapter' : `${chapterCount} chapters`}.`;
 }
 
-function findVerseError({book, chapter, verseStart, verseEnd}: Passage): string | null {
-  const lastVerse = verseEnd ?? verseStart;
+function findVerseError(passage: Passage): string | null {
+  const {book, chapter, verseStart} = passage;
+  const lastVerse = getLastVerse(passage);
   const verseCount = getVerseCount(book, chapter);
   if (verseStart < 1) return 'Verses start at 1.';
   if (lastVerse < verseStart) {
