@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {User} from 'firebase/auth';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -25,11 +25,15 @@ interface ConfirmDeletionSheetProps {
   onClose: () => void;
 }
 
-export function ConfirmDeletionSheet({user, onClose}: ConfirmDeletionSheetProps): ReactElement {
+export function ConfirmDeletionSheet({
+  user,
+  onClose,
+}: ConfirmDeletionSheetProps): ReactElement | null {
   const {firebase, googleSignIn} = useServices();
   const journal = useJournal();
   const eraseJournal = useEraseJournal('Your account has been deleted');
   const {run, isRunning, failure} = useAuthAttempt();
+  const [isGooglePromptOpen, setIsGooglePromptOpen] = useState(false);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(CREDENTIAL_SCHEMAS.signIn),
     defaultValues: {email: journal.email, password: ''},
@@ -49,10 +53,17 @@ export function ConfirmDeletionSheet({user, onClose}: ConfirmDeletionSheetProps)
     });
   }
 
+  function showGooglePrompt(): Promise<void> {
+    setIsGooglePromptOpen(true);
+    return reauthenticateWithGoogle(user, googleSignIn).finally(() => setIsGooglePromptOpen(false));
+  }
+
   const confirm = hasPassword(user)
     ? handleSubmit(({password}) => deleteAccount(() => reauthenticateWithPassword(user, password)))
-    : () => deleteAccount(() => reauthenticateWithGoogle(user, googleSignIn));
+    : () => deleteAccount(showGooglePrompt);
 
+  // iOS presents the prompt behind an open Sheet.
+  if (isGooglePromptOpen) return null;
   return (
     <Sheet
       title="Confirm it’s you"

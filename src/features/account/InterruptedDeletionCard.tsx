@@ -1,3 +1,4 @@
+import type {User} from 'firebase/auth';
 import {type ReactElement, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -7,13 +8,40 @@ import {useIsAuthenticated, useJournal} from '@/context/journal';
 import {useServices} from '@/context/services';
 import {showToast} from '@/context/toast';
 import {useAction} from '@/context/useAction';
+import {isAuthNetworkError} from '@/features/auth/authService';
 import {getRefusalReason} from '@/lib/firebase/callFunction';
-import {deleteServerAccount} from './accountDeletion';
+import {cancelDeletion, deleteServerAccount} from './accountDeletion';
 import {useEraseJournal} from './useEraseJournal';
+
+const UNREACHABLE_MESSAGE = 'We can’t reach the server. Please try again.';
+
+function KeepAccountButton({user}: {user: User}): ReactElement {
+  const journal = useJournal();
+  const keepAccount = useAction(
+    async () => {
+      await cancelDeletion(journal, user);
+      showToast({message: 'Your account wasn’t deleted'});
+    },
+    (error) => {
+      const message = isAuthNetworkError(error)
+        ? UNREACHABLE_MESSAGE
+        : 'Your account is already gone. You can still save a backup of your journal.';
+      showToast({message, tone: 'error'});
+    },
+  );
+  return (
+    <Button
+      label="Keep my account"
+      variant="text"
+      isLoading={keepAccount.isRunning}
+      onPress={keepAccount.run}
+    />
+  );
+}
 
 /** A deleted account cannot reauthenticate, so finishing uses the ID token that is left, if any. */
 export function InterruptedDeletionCard(): ReactElement {
-  const {functions} = useServices().firebase;
+  const {auth, functions} = useServices().firebase;
   const journal = useJournal();
   const isAuthenticated = useIsAuthenticated();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -29,7 +57,7 @@ export function InterruptedDeletionCard(): ReactElement {
     (error) => {
       const message = getRefusalReason(error)
         ? 'Your account wasn’t deleted. Choose “Delete my account” to start again.'
-        : 'We can’t reach the server. Please try again.';
+        : UNREACHABLE_MESSAGE;
       showToast({message, tone: 'error'});
     },
   );
@@ -45,6 +73,7 @@ export function InterruptedDeletionCard(): ReactElement {
           : 'Your account seems to be gone, and your journal is still on this phone. If you can still sign in afterward, delete the account again.'}
       </AppText>
       <Button label="Finish deleting" variant="destructive" onPress={() => setIsConfirming(true)} />
+      {isAuthenticated && auth.currentUser && <KeepAccountButton user={auth.currentUser} />}
       {isConfirming && (
         <Dialog
           icon="trash"

@@ -1,4 +1,5 @@
 import {isNotNull} from 'drizzle-orm/sql';
+import type {User} from 'firebase/auth';
 import type {Functions} from 'firebase/functions';
 import {MEDIA_REMOVAL_TYPE} from '@/features/media/mediaRepository';
 import {media} from '@/lib/database/schema/journal';
@@ -31,6 +32,12 @@ export async function deleteServerAccount(journal: Journal, functions: Functions
     if (reason !== null) await saveIsDeletionRequested(journal, false);
     throw error;
   }
+}
+
+/** Withdraws a request that never reached the server. Rejects if the account is already deleted. */
+export async function cancelDeletion(journal: Journal, user: User): Promise<void> {
+  await user.reload();
+  await saveIsDeletionRequested(journal, false);
 }
 
 /** Includes the uploads of deleted entries, whose removal is still queued. */
