@@ -1,6 +1,7 @@
 const sharedConfig = {
   moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/', '/functions/dist/'],
+  setupFiles: ['<rootDir>/dev/testing/setUpHttp.js'],
 };
 
 const ESM_ONLY_PACKAGES =
@@ -34,6 +35,7 @@ module.exports = {
       // Global lookups are slow in Jest's sandbox, and Drizzle makes several per SQL fragment.
       sandboxInjectedGlobals: ['Object', 'Array', 'Symbol'],
       testMatch: ['<rootDir>/**/*.test.ts'],
+      resolver: '<rootDir>/dev/testing/nodeResolver.js',
       transform: {'\\.m?[jt]sx?$': '<rootDir>/dev/testing/esbuildTransformer.js'},
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
     },
