@@ -14,7 +14,10 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal layer over the whole window. It is hidden while another screen covers its own. */
+/**
+ * A modal layer over the whole window. It is hidden while another screen covers its own. On iOS it
+ * also covers a system picker or share sheet, so unmount it for as long as one is open.
+ */
 export function Overlay({label, onClose, children}: OverlayProps): ReactElement | null {
   const {colors} = useTheme();
   const isFocused = useIsFocused();

@@ -50,7 +50,9 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`deleted_at`,`occurred_at`,`created_at`,`id`,`kind`,`status`,`collection_id`);--> statement-breakpoint
 CREATE INDEX `entries_by_collection` ON `entries` (`collection_id`,`deleted_at`,`occurred_at`,`created_at`,`id`,`kind`,`status`);--> statement-breakpoint
-CREATE INDEX `entries_by_reminder_date` ON `entries` (`reminder_date`) WHERE "entries"."reminder_date" is not null;--> statement-breakpoint
+CREATE INDEX `entries_by_reminder_date` ON `entries` (`deleted_at`,`is_resurfacing_disabled`,`reminder_date`,`created_at`) WHERE "entries"."reminder_date" is not null;--> statement-breakpoint
+CREATE INDEX `entries_by_resurfacing` ON `entries` (`deleted_at`,`is_resurfacing_disabled`,`kind`,`status`,`created_at`,`last_resurfaced_at`,`reminder_date`);--> statement-breakpoint
+CREATE INDEX `entries_with_scripture_refs` ON `entries` (`deleted_at`,`scripture_refs`,`id`) WHERE "entries"."scripture_refs" <> '[]';--> statement-breakpoint
 CREATE TABLE `entry_tags` (
 	`entry_id` text NOT NULL,
 	`tag` text NOT NULL,
@@ -79,6 +81,7 @@ CREATE TABLE `follow_ups` (
 );
 --> statement-breakpoint
 CREATE INDEX `follow_ups_by_entry` ON `follow_ups` (`entry_id`,`occurred_at`,`created_at`,`kind`);--> statement-breakpoint
+CREATE INDEX `follow_ups_by_fulfillment` ON `follow_ups` (`entry_id`,`created_at`,`occurred_at`) WHERE "follow_ups"."to_status" = 'fulfilled';--> statement-breakpoint
 CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`entry_id` text NOT NULL,

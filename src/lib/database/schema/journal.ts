@@ -59,9 +59,22 @@ export const entries = sqliteTable(
       table.kind,
       table.status,
     ),
+    // The rest start with their query's equality filters, or the planner prefers `entries_by_date`.
     index('entries_by_reminder_date')
-      .on(table.reminderDate)
+      .on(table.deletedAt, table.isResurfacingDisabled, table.reminderDate, table.createdAt)
       .where(sql`${table.reminderDate} is not null`),
+    index('entries_by_resurfacing').on(
+      table.deletedAt,
+      table.isResurfacingDisabled,
+      table.kind,
+      table.status,
+      table.createdAt,
+      table.lastResurfacedAt,
+      table.reminderDate,
+    ),
+    index('entries_with_scripture_refs')
+      .on(table.deletedAt, table.scriptureRefs, table.id)
+      .where(sql`${table.scriptureRefs} <> '[]'`),
   ],
 );
 
@@ -119,6 +132,9 @@ export const followUps = sqliteTable(
   },
   (table) => [
     index('follow_ups_by_entry').on(table.entryId, table.occurredAt, table.createdAt, table.kind),
+    index('follow_ups_by_fulfillment')
+      .on(table.entryId, table.createdAt, table.occurredAt)
+      .where(sql`${table.toStatus} = 'fulfilled'`),
   ],
 );
 
