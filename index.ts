@@ -1,12 +1,14 @@
 import {registerRootComponent} from 'expo';
 import {createElement} from 'react';
 import {AppRoot} from '@/AppRoot';
+import {readBuildSettings} from '@/lib/buildSettings';
 import {createPhoneServices} from '@/lib/device/phoneServices';
-import {readFirebaseOptions} from '@/lib/firebase/firebaseOptions';
 import type {AppServices} from '@/lib/services';
 
+const {firebaseOptions, supportEmail} = readBuildSettings();
 const services: AppServices = {
-  ...createPhoneServices(readFirebaseOptions()),
+  ...createPhoneServices(firebaseOptions),
+  supportEmail,
   mediaStore: null,
   billing: null,
 };

@@ -38,6 +38,7 @@ export function createDevServices(
     ...platformServices,
     connectivity,
     clock,
+    supportEmail: 'support@example.com',
     notifications: createFakeNotifications(platformServices.notifications, clock),
     googleSignIn: createFakeGoogleSignIn(),
     mediaStore: createFakeMediaStore(files),

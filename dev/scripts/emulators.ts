@@ -73,7 +73,6 @@ function exportDevEnvironment(ports: EmulatorPorts): void {
     METADATA_SERVER_DETECTION: 'none',
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-    EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
     EXPO_PUBLIC_EMULATOR_PORTS: JSON.stringify(ports),
   });
 }

@@ -29,6 +29,7 @@ export interface AppServices {
   notifications: Notifications;
   clock: Clock;
   createId: () => string;
+  supportEmail: string;
   googleSignIn: GoogleSignIn | null;
   mediaStore: MediaStore | null;
   billing: Billing | null;

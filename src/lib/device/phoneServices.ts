@@ -14,7 +14,7 @@ import {createExpoNotifications} from './expoNotifications';
 import {expoSecureStorage} from './expoSecureStorage';
 import {createNetInfoConnectivity} from './netInfoConnectivity';
 
-export type PhoneServices = Omit<AppServices, 'mediaStore' | 'billing'>;
+export type PhoneServices = Omit<AppServices, 'supportEmail' | 'mediaStore' | 'billing'>;
 
 export function createPhoneServices(firebaseOptions: FirebaseOptions): PhoneServices {
   const googleClientId = Platform.select({
