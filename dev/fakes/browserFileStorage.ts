@@ -58,6 +58,7 @@ export const browserFileStorage: FileStorage = {
     return (await readDataUrl(blob)).split(';base64,')[1] ?? '';
   },
   removeFile: (path) => del(path),
+  removePickedFile: async (uri) => URL.revokeObjectURL(uri),
   async removeDirectory(path) {
     await delMany((await keys<string>()).filter((key) => key.startsWith(`${path}/`)));
   },

@@ -50,6 +50,7 @@ export function createNodeFileStorage(documentsDirectory: string): FileStorage {
       existsSync(resolvePath(path)) ? pathToFileURL(resolvePath(path)).href : null,
     readBase64: (path) => readFile(resolvePath(path), 'base64'),
     removeFile: (path) => rm(resolvePath(path), {force: true}),
+    removePickedFile: (uri) => rm(fileURLToPath(uri)),
     removeDirectory: (path) => rm(resolvePath(path), {force: true, recursive: true}),
     // The Bible is the app's only text asset.
     readAssetText: () => readFile('data/bible/worldEnglishBible.tsv', 'utf8'),

@@ -9,6 +9,11 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  createWorkletRuntime: () => ({}),
+  scheduleOnRuntime: (_runtime: object, worklet: () => void) => worklet(),
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));

@@ -77,6 +77,7 @@ export const expoFileStorage: FileStorage = {
     const file = new File(Paths.document, path);
     if (file.exists) file.delete();
   },
+  removePickedFile: async (uri) => new File(uri).delete(),
   async removeDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();

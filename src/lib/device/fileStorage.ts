@@ -24,6 +24,8 @@ export interface FileStorage {
   readBase64(path: string): Promise<string>;
   /** Succeeds when the file is already gone. */
   removeFile(path: string): Promise<void>;
+  /** Removes the copy that a picker left in the cache. */
+  removePickedFile(uri: string): Promise<void>;
   removeDirectory(path: string): Promise<void>;
   /** Reads a text asset that Metro bundled, by the value of its `require`. */
   readAssetText(moduleId: number): Promise<string>;
