@@ -1,10 +1,9 @@
-import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
-import {millisecondsInDay} from 'date-fns/constants';
 import {deleteEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry} from '@/features/entries/entryRepository';
 import {addNote, listFollowUps} from '@/features/followUps/followUpRepository';
-import {addComment} from '@/features/teams/storage/responseRepository';
-import {reconcileShares} from '@/features/teams/storage/shareReconciliation';
+import {getMediaPath} from '@/features/media/mediaRepository';
+import {saveProfile} from '@/features/profile/profileRepository';
+import {addComment, setHasPrayed, setIsBlocked} from '@/features/teams/storage/responseRepository';
 import {
   hasQueuedItem,
   listOwnShares,
@@ -16,37 +15,10 @@ import {
 } from '@/features/teams/storage/shareRepository';
 import type {Entry} from '@/lib/database/schema/journal';
 import {listSyncItems, retrySyncItems} from '@/lib/sync/syncQueue';
-import {createTestEntry} from '../dev/testing/testJournal';
-import {deleteDocumentTree, type Documents, getListenerView, sendNextWrite} from './firestoreModel';
-import type {SimulatedPhone} from './simulatedPhone';
+import {addTestMedia, createTestEntry} from '../dev/testing/testJournal';
+import {type Command, createText, markSent, type Simulation} from './simulation';
 
-export const UIDS = ['ruth', 'naomi'] as const;
-export const TEXT_PATTERN = /text-\d+/g;
 const OPTIONS = {includesTags: false, customBody: ''};
-const QUEUE_TIMEOUT_MS = 10_000;
-
-/** What the users asked for, kept apart from the code under test. Every text is unique. */
-export interface Simulation {
-  phone: SimulatedPhone;
-  textCount: number;
-  entries: Map<string, {uid: string; body: string}>;
-  /** `childTexts` are the share's follow-ups and comments. */
-  shares: Map<string, {entryId: string; body: string; childTexts: string[]}>;
-  /** Each text that a user chose to send, with that user's uid. */
-  senderByText: Map<string, string>;
-}
-
-/** `choice` is a random natural number that selects the command's target. */
-type Command = (simulation: Simulation, choice: number) => unknown;
-
-function createText(simulation: Simulation): string {
-  return `text-${simulation.textCount++}`;
-}
-
-function markSent({phone, senderByText}: Simulation, text: string): string {
-  senderByText.set(text, phone.journal.uid);
-  return text;
-}
 
 async function saveEntry(simulation: Simulation, entryId?: string): Promise<void> {
   const {journal} = simulation.phone;
@@ -83,15 +55,15 @@ function withShare(
   };
 }
 
-export function listServerShares(documents: Documents, uid: string): SharedEntry[] {
-  return [...documents].flatMap(([path, fields]) =>
-    fields.sharedBy === uid ? [{...(fields as SharedEntry), id: path.split('/')[1] ?? ''}] : [],
-  );
-}
-
-export const COMMANDS = {
+export const USER_COMMANDS = {
   createEntry: (simulation) => saveEntry(simulation),
   editEntry: withEntry((simulation, {id}) => saveEntry(simulation, id)),
+  addImage: withEntry(async (simulation, {id}) => {
+    const {journal} = simulation.phone;
+    const mediaId = await addTestMedia(journal, id);
+    await saveEntry(simulation, id);
+    simulation.expectedPaths.add(getMediaPath(journal, mediaId, 'jpg'));
+  }),
   addPrivateNote: withEntry((simulation, {id}) =>
     addNote(simulation.phone.journal, id, {text: createText(simulation)}),
   ),
@@ -114,6 +86,7 @@ export const COMMANDS = {
         entryId: entry.id,
         body: markSent(simulation, entry.body),
         childTexts: [],
+        hasPrayed: false,
       });
     }
   }),
@@ -136,28 +109,30 @@ export const COMMANDS = {
     simulation.shares.get(share.id)?.childTexts.push(text);
     await addComment(simulation.phone.journal, share.id, text);
   }),
+  togglePrayer: withShare(async ({phone, shares}, share) => {
+    const requested = shares.get(share.id);
+    if (!requested || hasQueuedItem(share, 'share.create')) return;
+    requested.hasPrayed = !requested.hasPrayed;
+    await setHasPrayed(phone.journal, share.id, requested.hasPrayed);
+  }),
   unshare: withShare(async ({phone, shares}, {id}) => {
     await unshareEntry(phone.journal, id);
     shares.delete(id);
   }),
-  removeAsLeader: withShare(async ({phone: {firestore}, shares}, {id}) => {
-    if (firestore.documents.has(`sharedEntries/${id}`)) shares.delete(id);
-    deleteDocumentTree(firestore, `sharedEntries/${id}`);
-  }),
+  async toggleBlock({phone: {journal}, expectedPaths}) {
+    const path = `users/${journal.uid}/blockedUsers/orpah`;
+    if (!expectedPaths.delete(path)) expectedPaths.add(path);
+    await setIsBlocked(journal, 'orpah', expectedPaths.has(path));
+  },
+  async changeName(simulation) {
+    const {journal} = simulation.phone;
+    const displayName = markSent(simulation, createText(simulation));
+    simulation.displayNameByUid.set(journal.uid, displayName);
+    await saveProfile(journal, {displayName, reminderFrequency: 'weekly'});
+  },
   async retryFailedItems({phone: {journal}}) {
     for (const {orderingKey, state} of await listSyncItems(journal.database)) {
       if (state === 'failed') await retrySyncItems(journal.database, orderingKey);
     }
   },
-  receiveSnapshot: ({phone: {journal, firestore}}) =>
-    reconcileShares(journal, listServerShares(getListenerView(firestore), journal.uid)),
-  deliverReply: ({phone}) => sendNextWrite(phone.firestore, 'reply'),
-  loseReply: ({phone}) => sendNextWrite(phone.firestore, 'lostReply'),
-  refuseWrite: ({phone}) => sendNextWrite(phone.firestore, 'refusal'),
-  exceedTimeout: () => jest.advanceTimersByTime(QUEUE_TIMEOUT_MS),
-  changeConnectivity: ({phone}, choice) => phone.setIsOnline(choice % 3 > 0),
-  jumpClock: ({phone}, choice) =>
-    phone.clock.setTime(Date.now() + ((choice % 800) - 400) * millisecondsInDay),
-  restart: ({phone}) => phone.restart(),
-  switchAccount: ({phone}) => phone.signIn(phone.journal.uid === UIDS[0] ? UIDS[1] : UIDS[0]),
 } satisfies Record<string, Command>;
