@@ -43,9 +43,11 @@ interface RecorderDisplayProps {
 
 /** The part of the sheet that changes ten times a second. */
 export function RecorderDisplay({session, allowance}: RecorderDisplayProps): ReactElement {
-  const {phase, durationSec, liveLevels} = useStore(session.store);
+  const phase = useStore(session.store, (state) => state.phase);
+  const durationSec = useStore(session.store, (state) => Math.floor(state.durationSec));
+  const liveLevels = useStore(session.store, (state) => state.liveLevels);
   const {maxDurationSec, freeClipNumber} = allowance;
-  const remainingSec = Math.max(0, maxDurationSec - Math.floor(durationSec));
+  const remainingSec = Math.max(0, maxDurationSec - durationSec);
   const clipsText = freeClipNumber ? ` · clip ${freeClipNumber} of ${FREE_CLIP_COUNT} free` : '';
 
   return (

@@ -4,11 +4,21 @@ import {RecordingSession} from './RecordingSession';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+function startInterval(callback, intervalMs) {
+  const timer = setInterval(callback, intervalMs);
+  return () => clearInterval(timer);
+}
+
 async function createSession({isAndroid = false} = {}) {
   const recorder = new FakeRecorder();
   await recorder.prepareToRecordAsync();
   const clock = {getTime: () => Date.now()};
-  const session = new RecordingSession(recorder as never, {maxDurationSec: 180, clock, isAndroid});
+  const session = new RecordingSession(recorder as never, {
+    maxDurationSec: 180,
+    clock,
+    isAndroid,
+    startInterval,
+  });
 
   async function advanceTime(elapsedSec) {
     for (let second = 0; second < elapsedSec; second++) {
@@ -68,6 +78,40 @@ describe.each([false, true])('isAndroid %s', (isAndroid) => {
     await advanceTime(1);
     expect(recorder.isRecording).toBe(false);
   });
+
+  test('resumes after a pause that is longer than the remaining time', async () => {
+    const {recorder, session, advanceTime} = await startSession({isAndroid});
+    await advanceTime(165);
+    session.pause();
+    await advanceTime(30);
+
+    session.resume();
+
+    expect(recorder.isRecording).toBe(true);
+  });
+});
+
+test('closes the file when the app leaves the foreground during a pause', async () => {
+  const {recorder, session, advanceTime, result} = await startSession();
+  await advanceTime(40);
+  session.pause();
+
+  session.setIsInBackground(true);
+
+  expect(await result).toMatchObject({
+    stopReason: 'background',
+    durationSec: 40,
+    uri: recorder.uri,
+  });
+});
+
+test('publishes no live levels in the background', async () => {
+  const {session, advanceTime} = await startSession();
+
+  session.setIsInBackground(true);
+  await advanceTime(5);
+
+  expect(session.store.getState()).toMatchObject({durationSec: 5, liveLevels: []});
 });
 
 test('stops at the cap on Android while JavaScript timers are suspended', async () => {
@@ -92,8 +136,9 @@ test("counts the unpolled time when Android's notification stops the recording",
   expect(await result).toMatchObject({stopReason: 'interruption', durationSec: 60});
 });
 
-test('stops when Android has muted the microphone', async () => {
-  const {recorder, advanceTime, result} = await startSession({isAndroid: true});
+test('stops when a call mutes the microphone on Android, in the background too', async () => {
+  const {recorder, session, advanceTime, result} = await startSession({isAndroid: true});
+  session.setIsInBackground(true);
   await advanceTime(40);
 
   recorder.meteringDb = -160;

@@ -15,7 +15,7 @@ const MAX_DIGITAL_SILENCE_SEC = 10;
 
 export type StopReason = 'user' | 'discard' | 'cap' | 'interruption' | 'background';
 
-export interface SessionState {
+interface SessionState {
   phase: 'starting' | 'recording' | 'paused' | 'stopping';
   durationSec: number;
   /** The most recent levels, oldest first. */
@@ -36,6 +36,8 @@ interface SessionOptions {
   maxDurationSec: number;
   clock: Clock;
   isAndroid: boolean;
+  /** Must keep firing in the background. Returns the function that stops it. */
+  startInterval: (callback: () => void, intervalMs: number) => () => void;
 }
 
 /** Runs one recording on a prepared recorder, and notices every way in which it can end. */
@@ -49,6 +51,7 @@ export class RecordingSession {
   private readonly levels: number[] = [];
   private lastPollTime = 0;
   private lastSignalSec = 0;
+  private isInBackground = false;
   private finishStatus: RecordingStatus | null = null;
   private resolveStop?: (reason: StopReason) => void;
 
@@ -73,9 +76,9 @@ export class RecordingSession {
 
     this.store.setState(mode);
     this.resume();
-    const timer = setInterval(() => this.pollRecorder(), POLL_INTERVAL_MS);
+    const stopPolling = this.options.startInterval(() => this.pollRecorder(), POLL_INTERVAL_MS);
     const stopReason = await stopRequest;
-    clearInterval(timer);
+    stopPolling();
 
     if (!this.finishStatus?.url) await this.closeFile();
     // Only the event tells whether stopping worked, and iOS may send none after an interruption.
@@ -87,6 +90,7 @@ export class RecordingSession {
     this.pollRecorder();
     if (this.store.getState().phase !== 'recording' || !this.recorder.isRecording) return;
     this.recorder.pause();
+    if (this.options.isAndroid) this.cancelNativeTimer();
     this.store.setState({phase: 'paused'});
   }
 
@@ -94,10 +98,17 @@ export class RecordingSession {
     const {phase, durationSec} = this.store.getState();
     if (phase === 'recording' || phase === 'stopping') return;
     const {maxDurationSec, clock, isAndroid} = this.options;
-    // Android suspends JavaScript timers in the background, so there the cap needs a native one.
+    // The native timer holds the cap even if Android stalls JavaScript in the background.
     this.recorder.record(isAndroid ? {forDuration: maxDurationSec - durationSec} : undefined);
     this.lastPollTime = clock.getTime();
     this.store.setState({phase: 'recording'});
+  }
+
+  setIsInBackground(isInBackground: boolean): void {
+    this.isInBackground = isInBackground;
+    const {phase, isForegroundOnly} = this.store.getState();
+    // The system may kill an app whose recorder is paused, and an unclosed file is unreadable.
+    if (isInBackground && (isForegroundOnly || phase === 'paused')) this.stop('background');
   }
 
   /** The first call decides the reason. */
@@ -111,6 +122,12 @@ export class RecordingSession {
     const isAtCap = reason === 'interruption' && totalSec >= maxDurationSec - CAP_TOLERANCE_SEC;
     this.store.setState({phase: 'stopping', durationSec: totalSec});
     this.resolveStop?.(isAtCap ? 'cap' : reason);
+  }
+
+  /** The timer counts paused time, and only a `record` without `forDuration` cancels it. */
+  private cancelNativeTimer(): void {
+    this.recorder.record();
+    this.recorder.pause();
   }
 
   private pollRecorder(): void {
@@ -131,7 +148,10 @@ export class RecordingSession {
   private addSample(durationSec: number, meteringDb: number | undefined): void {
     const {maxDurationSec, isAndroid} = this.options;
     this.levels.push(convertToLevel(meteringDb));
-    this.store.setState({durationSec, liveLevels: this.levels.slice(-LIVE_LEVEL_COUNT)});
+    this.store.setState({durationSec});
+    // In the background, Android queues every view update until the app returns.
+    if (!this.isInBackground)
+      this.store.setState({liveLevels: this.levels.slice(-LIVE_LEVEL_COUNT)});
     if (meteringDb !== DIGITAL_SILENCE_DB) this.lastSignalSec = durationSec;
 
     if (durationSec >= maxDurationSec) this.stop('cap');

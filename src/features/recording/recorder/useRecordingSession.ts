@@ -3,6 +3,7 @@ import {useIsFocused} from 'expo-router';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform} from 'react-native';
 import {useJournal} from '@/context/journal';
+import {startBackgroundInterval} from '@/lib/device/backgroundInterval';
 import {useAppStateChange} from '@/lib/device/useAppStateChange';
 import {RECORDING_OPTIONS} from './prepareRecorder';
 import {recordClip, type RecordingOutcome} from './recordClip';
@@ -23,6 +24,7 @@ export function useRecordingSession(
         maxDurationSec,
         clock: journal.clock,
         isAndroid: Platform.OS === 'android',
+        startInterval: startBackgroundInterval,
       }),
   );
   const handleEnd = useEffectEvent(onEnd);
@@ -37,10 +39,7 @@ export function useRecordingSession(
     if (!isFocused) session.stop('interruption');
   }, [session, isFocused]);
 
-  useAppStateChange((appState) => {
-    if (appState === 'background' && session.store.getState().isForegroundOnly)
-      session.stop('background');
-  });
+  useAppStateChange((appState) => session.setIsInBackground(appState === 'background'));
 
   return session;
 }
