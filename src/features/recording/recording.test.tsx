@@ -9,6 +9,7 @@ import {
   launchApp,
   launchSignedIn,
   pressControl,
+  waitForRemoval,
 } from '../../../dev/testing/renderApp';
 import {addTestMedia, createTestEntry} from '../../../dev/testing/testJournal';
 
@@ -16,6 +17,13 @@ import {addTestMedia, createTestEntry} from '../../../dev/testing/testJournal';
 const mockRequestTranscript = jest.fn();
 jest.mock('./transcription/transcriptionClient', () => ({
   createTranscriptionClient: () => mockRequestTranscript,
+}));
+
+const mockKeepAwakeTags = new Set();
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: async (tag) => mockKeepAwakeTags.add(tag),
+  deactivateKeepAwake: async (tag) => mockKeepAwakeTags.delete(tag),
 }));
 
 beforeEach(resetFakeAudio);
@@ -37,10 +45,6 @@ async function recordFortySeconds() {
 
 function findClip(number = 1) {
   return screen.findByRole('button', {name: `Play recording ${number}`});
-}
-
-function waitUntilGone(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 function launchWithClips(clipCount, options = {}) {
@@ -143,7 +147,7 @@ describe('recorder', () => {
     expect(getRecorder().isRecording).toBe(true);
 
     await pressControl('Discard');
-    await waitUntilGone('0:40');
+    await waitForRemoval('0:40');
     await pressControl('Record');
 
     expect(await screen.findByText('3:00 left · clip 1 of 10 free')).toBeVisible();
@@ -232,6 +236,16 @@ describe('player', () => {
     expect(await findClip(1)).toBeVisible();
   });
 
+  test('keeps the screen awake only while a clip plays', async () => {
+    await launchWithClips(1);
+
+    await pressControl('Play recording 1');
+    await waitFor(() => expect(mockKeepAwakeTags.size).toBe(1));
+
+    await pressControl('Pause recording 1');
+    await waitFor(() => expect(mockKeepAwakeTags.size).toBe(0));
+  });
+
   test('cycles through the speeds', async () => {
     await launchWithClips(1);
 
@@ -246,7 +260,7 @@ describe('player', () => {
     await pressControl('Delete recording 1');
     await pressControl('Delete');
 
-    await waitUntilGone('1:42');
+    await waitForRemoval('1:42');
   });
 });
 
@@ -276,6 +290,21 @@ describe('transcription', () => {
 
     await pressControl('Undo');
     expect(screen.getByLabelText('Entry text').props.value).toBe('Typed.');
+  });
+
+  test('keeps the screen awake only until the transcript arrives', async () => {
+    let awakeCountDuringRequest;
+    mockRequestTranscript.mockImplementationOnce(async () => {
+      awakeCountDuringRequest = mockKeepAwakeTags.size;
+      return 'A river.';
+    });
+    await launchWithClips(1, {account: {premiumState: 'trial'}});
+
+    await pressControl('Transcribe');
+    await screen.findByText('Your transcript is ready');
+
+    expect(awakeCountDuringRequest).toBe(1);
+    await waitFor(() => expect(mockKeepAwakeTags.size).toBe(0));
   });
 
   test('offers a retry after a failure', async () => {

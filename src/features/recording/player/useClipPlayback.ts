@@ -4,6 +4,7 @@ import {useEffect, useId, useState} from 'react';
 import {create} from 'zustand';
 import {useAction} from '@/context/useAction';
 import type {MediaItem} from '@/features/media/mediaRepository';
+import {keepScreenAwake} from '@/lib/device/keepScreenAwake';
 import {useAppStateChange} from '@/lib/device/useAppStateChange';
 import {setPlaybackMode} from '../audioMode';
 
@@ -45,6 +46,7 @@ export function useClipPlayback(clip: MediaItem): ClipPlayback {
 
   // expo-audio resumes on foreground, which would play the journal aloud behind the app lock.
   useAppStateChange(() => player.pause());
+  useEffect(() => (status.playing ? keepScreenAwake() : undefined), [status.playing]);
 
   useEffect(() => {
     const subscription = player.addListener('playbackStatusUpdate', ({didJustFinish, error}) => {

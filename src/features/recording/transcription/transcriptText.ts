@@ -4,7 +4,7 @@ export interface BodyChange {
   body: string;
 }
 
-export interface TranscriptAddition extends BodyChange {
+interface TranscriptAddition extends BodyChange {
   /** What was appended, with its leading line breaks. Empty when nothing fit. */
   addedText: string;
   isTruncated: boolean;

@@ -16,7 +16,7 @@ export type Transcription =
   | {status: 'added'; addedText: string; isTruncated: boolean}
   | {status: 'failed'; failure: TranscriptionFailure};
 
-export interface TranscriptionContext {
+interface TranscriptionContext {
   journal: Journal;
   isOnline: () => boolean;
   requestTranscript: RequestTranscript;
