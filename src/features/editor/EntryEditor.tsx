@@ -17,10 +17,11 @@ import {EditorScriptureTool} from '@/features/scripture/EditorScriptureTool';
 import {contentColumn, spacing} from '@/styles/tokens';
 import {DetailChips} from './DetailChips';
 import {EditorFrame} from './EditorFrame';
-import {EditorImages, PhotoTool} from './EditorImages';
+import {EditorImages} from './EditorImages';
 import {EditorTextField} from './EditorTextField';
 import {EditorToolbar, TOOLBAR_HEIGHT} from './EditorToolbar';
 import {KindPicker} from './KindPicker';
+import {PhotoTool} from './PhotoTool';
 import {SourceNameBadge, SourceNameTool} from './SourceNameControls';
 import {TagBadges, TagTool} from './TagControls';
 
@@ -44,6 +45,7 @@ export function EntryEditor({
 }: EntryEditorProps): ReactElement {
   const form = useForm<EntryFields>({resolver, defaultValues: initialFields});
   const [recorderProblem, setRecorderProblem] = useState<RecorderProblem | null>(null);
+  const [isAddingImages, setIsAddingImages] = useState(false);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   function showRecorderProblem(problem: RecorderProblem | null): void {
@@ -53,7 +55,7 @@ export function EntryEditor({
 
   return (
     <FormProvider {...form}>
-      <EditorFrame entryId={entryId} savedFields={savedFields}>
+      <EditorFrame entryId={entryId} savedFields={savedFields} isSaveDisabled={isAddingImages}>
         <KeyboardAwareScrollView
           ref={scrollView}
           bottomOffset={TOOLBAR_HEIGHT + spacing.xl}
@@ -82,7 +84,7 @@ export function EntryEditor({
             maxLength={MAX_BODY_LENGTH}
           />
           <EditorClips />
-          <EditorImages />
+          <EditorImages isAdding={isAddingImages} />
           <Row isWrapping style={styles.badges}>
             <EditorScriptureBadges />
             <TagBadges />
@@ -91,7 +93,7 @@ export function EntryEditor({
         </KeyboardAwareScrollView>
         <EditorToolbar>
           <RecordTool onProblem={showRecorderProblem} />
-          <PhotoTool />
+          <PhotoTool onAddingChange={setIsAddingImages} />
           <EditorScriptureTool />
           <TagTool />
           <SourceNameTool />

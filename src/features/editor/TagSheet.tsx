@@ -40,6 +40,11 @@ export function TagSheet({tags, onChange, onClose}: TagSheetProps): ReactElement
 
   const addTypedTags = (): boolean => addTags(splitTags(text));
 
+  function handleChangeText(nextText: string): void {
+    setText(nextText);
+    setErrorMessage(undefined);
+  }
+
   function handleClose(): void {
     // Typed text is added on closing. Text that is refused holds the sheet open once, to say why.
     if (addTypedTags() || errorMessage) onClose();
@@ -55,7 +60,7 @@ export function TagSheet({tags, onChange, onClose}: TagSheetProps): ReactElement
         label="Add a tag"
         placeholder="water, family, healing"
         value={text}
-        onChangeText={setText}
+        onChangeText={handleChangeText}
         errorMessage={errorMessage}
         maxLength={splitTags(text).length > 1 ? undefined : MAX_TAG_LENGTH}
         autoFocus

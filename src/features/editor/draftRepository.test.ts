@@ -1,3 +1,4 @@
+import {getEntry} from '@/features/entries/entryRepository';
 import {getMedia, listMedia} from '@/features/media/mediaRepository';
 import {
   addTestMedia,
@@ -5,7 +6,7 @@ import {
   createTestFields,
   createTestJournal,
 } from '../../../dev/testing/testJournal';
-import {discardDraft, listDrafts, saveDraft} from './draftRepository';
+import {commitDraft, discardDraft, listDrafts, saveDraft} from './draftRepository';
 
 let journal;
 beforeEach(async () => {
@@ -44,4 +45,13 @@ test('discards a draft’s own media and keeps the entry’s', async () => {
 
   expect(await listMedia(journal, 'entry')).toMatchObject([{id: savedId}]);
   expect(await journal.files.getUri(localPath)).toBeNull();
+});
+
+test('saves an edit without undoing a status change made while the editor was open', async () => {
+  const savedFields = createTestFields(journal);
+  await createTestEntry(journal, {status: 'fulfilled'}, 'entry');
+
+  await commitDraft(journal, 'entry', {fields: {...savedFields, body: 'More'}, savedFields});
+
+  expect(await getEntry(journal, 'entry')).toMatchObject({body: 'More', status: 'fulfilled'});
 });

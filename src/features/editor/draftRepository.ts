@@ -1,5 +1,7 @@
-import type {EntryFields} from '@hitherto/domain/entries/entryFields';
+import {type EntryFields, getEntryFields} from '@hitherto/domain/entries/entryFields';
+import {getChangedFields} from '@hitherto/domain/sync/fieldTimestamps';
 import {and, desc, eq, isNull, sql} from 'drizzle-orm/sql';
+import {getEntry, saveEntry} from '@/features/entries/entryRepository';
 import {deleteMediaRows, removeMediaFiles} from '@/features/media/mediaRepository';
 import {type Draft, drafts, entries, media} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
@@ -58,6 +60,21 @@ export async function listDrafts(journal: Journal): Promise<DraftSummary[]> {
 
 export async function getDraft(journal: Journal, entryId: string): Promise<DraftSummary | null> {
   return (await listDrafts(journal)).find((draft) => draft.entryId === entryId) ?? null;
+}
+
+/**
+ * Saves the draft as its entry. Of an existing entry it writes only what differs from
+ * `savedFields`, because a reminder's screen can change the entry while its editor is open.
+ */
+export async function commitDraft(
+  journal: Journal,
+  entryId: string,
+  {fields, savedFields}: {fields: EntryFields; savedFields: EntryFields | null},
+): Promise<void> {
+  const entry = await getEntry(journal, entryId);
+  if (!entry || !savedFields) return saveEntry(journal, entryId, fields);
+  const changes = getChangedFields(savedFields, fields);
+  return saveEntry(journal, entryId, {...getEntryFields(entry), ...changes});
 }
 
 /** Removes the draft and the media added to it. A saved entry keeps everything that was saved. */

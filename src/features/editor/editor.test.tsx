@@ -44,6 +44,7 @@ test('names what is missing instead of saving', async () => {
   await pressControl('Save');
   expect(await screen.findByText('Choose what kind of entry this is.')).toBeVisible();
   expect(screen.getByText('Give this entry a title.')).toBeVisible();
+  expect(screen.getByText('Not saved yet. Choose what kind of entry this is.')).toBeVisible();
 });
 
 test('keeps pasted text that is over the limit, and counts it', async () => {
@@ -178,6 +179,22 @@ test('keeps six photos and says that the rest were left out', async () => {
   await screen.findByText(/The rest were left out/);
   await screen.findByRole('button', {name: 'View photo 6'});
   expect(screen.queryByRole('button', {name: 'View photo 7'})).toBeNull();
+});
+
+test('cannot save until the chosen photos are added', async () => {
+  await startDream();
+  let resolvePicker;
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
+  await pressControl('Photo');
+  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+
+  resolvePicker({canceled: false, assets: [{uri: createTemporaryFile()}]});
+  await pressControl('Save');
+
+  await screen.findByRole('button', {name: 'Edit entry'});
+  expect(await screen.findByRole('button', {name: 'View photo 1'})).toBeVisible();
 });
 
 test('shrinks a large photo', async () => {

@@ -35,6 +35,8 @@ export function ImageGrid({images, onRemove}: ImageGridProps): ReactElement | nu
               {image.uri ? (
                 <Image
                   source={image.uri}
+                  // A disk cache would keep the photo after its entry is erased.
+                  cachePolicy="memory"
                   accessibilityLabel={`Photo ${index + 1}`}
                   style={StyleSheet.absoluteFill}
                 />

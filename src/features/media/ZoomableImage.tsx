@@ -62,6 +62,7 @@ export function ZoomableImage({uri, label, onSwipe}: ZoomableImageProps): ReactE
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
             source={uri}
+            cachePolicy="memory"
             accessibilityLabel={label}
             contentFit="contain"
             style={StyleSheet.absoluteFill}

@@ -1,7 +1,7 @@
 import {and, eq, isNull, notInArray, type SQL, sql} from 'drizzle-orm/sql';
 import {enqueueClipCount} from '@/features/recording/enqueueClipCount';
 import type {Queries} from '@/lib/database/database';
-import {type Media, media} from '@/lib/database/schema/journal';
+import {drafts, type Media, media} from '@/lib/database/schema/journal';
 import {syncItems} from '@/lib/database/schema/sync';
 import {getMediaDirectory, type Journal} from '@/lib/journal';
 import {removeSyncItems, replaceSyncItems} from '@/lib/sync/syncQueue';
@@ -10,7 +10,7 @@ export const MEDIA_UPLOAD_TYPE = 'media.upload';
 export const MEDIA_REMOVAL_TYPE = 'media.remove';
 const ORDERING_KEY_PREFIX = 'media/';
 
-export type UploadState = 'pending' | 'uploaded' | 'failed';
+type UploadState = 'pending' | 'uploaded' | 'failed';
 
 export interface MediaItem extends Media {
   /** Null when the file is missing, as after Android restored only the database. */
@@ -42,10 +42,16 @@ export async function insertDraftMedia(
   journal: Journal,
   fields: Omit<typeof media.$inferInsert, 'isDraft' | 'createdAt'>,
 ): Promise<Media> {
+  const now = journal.clock.getTime();
+  // A draft's media is reachable only through its draft row.
+  await db
+    .insert(drafts)
+    .values({entryId: fields.entryId, fields: {}, savedAt: now})
+    .onConflictDoNothing();
   if (fields.type === 'audio') await enqueueClipCount(db);
   return db
     .insert(media)
-    .values({...fields, isDraft: true, createdAt: journal.clock.getTime()})
+    .values({...fields, isDraft: true, createdAt: now})
     .returning()
     .get();
 }

@@ -10,7 +10,7 @@ import {readStoredValue, writeStoredValue} from '@/lib/database/storedValue';
 import type {Journal} from '@/lib/journal';
 import {CLIP_COUNT_TYPE, enqueueClipCount} from './enqueueClipCount';
 
-export interface ClipUsage {
+interface ClipUsage {
   clipCount: number;
   /** How many of them belong to deleted entries, which can still be restored. */
   deletedClipCount: number;

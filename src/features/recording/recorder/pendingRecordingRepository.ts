@@ -1,6 +1,6 @@
 import {getMediaPath, insertDraftMedia, removeMediaFiles} from '@/features/media/mediaRepository';
 import type {Queries} from '@/lib/database/database';
-import {drafts, type Media} from '@/lib/database/schema/journal';
+import type {Media} from '@/lib/database/schema/journal';
 import {readStoredValue, type StoredValue, writeStoredValue} from '@/lib/database/storedValue';
 import type {Journal} from '@/lib/journal';
 
@@ -12,7 +12,7 @@ export interface PendingRecording {
   recorderPath: string | null;
 }
 
-export interface RecordedAudio {
+interface RecordedAudio {
   uri: string;
   durationSec: number;
   waveform: number[] | null;
@@ -23,7 +23,7 @@ export interface AudioFileInfo {
   durationSec: number;
 }
 
-export type InspectAudioFile = (uri: string) => Promise<AudioFileInfo>;
+type InspectAudioFile = (uri: string) => Promise<AudioFileInfo>;
 
 const storedPendingRecordings: StoredValue<PendingRecording[]> = {
   key: 'pendingRecordings',
@@ -72,11 +72,6 @@ export async function saveRecording(
   if (!(await journal.files.getUri(localPath))) await journal.files.moveFile(uri, localPath);
 
   return journal.database.write(async (db) => {
-    // A draft's media is reachable only through its draft row.
-    await db
-      .insert(drafts)
-      .values({entryId, fields: {}, savedAt: journal.clock.getTime()})
-      .onConflictDoNothing();
     await deletePendingRecording(db, recording);
     return insertDraftMedia(db, journal, {
       id: clipId,
