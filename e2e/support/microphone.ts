@@ -7,7 +7,7 @@ import {getButton, pressButton} from './actions';
 
 const SPEECH_PATH = path.join(CACHE_DIRECTORY, 'e2e', 'microphone.wav');
 
-export const SPOKEN_TEXT =
+const SPOKEN_TEXT =
   'I was standing in the house where I grew up. A river ran under the front door, and everything ' +
   'it touched turned green. My brother was waiting in the garden with a lamp in his hand. ' +
   'We walked up the mountain together and prayed until the morning.';

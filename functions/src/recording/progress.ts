@@ -2,7 +2,7 @@ import type {TranscriptionProgress} from '@hitherto/domain/recording/contracts';
 import {logger} from 'firebase-functions';
 import {firestore} from '../lib/firestore';
 
-export type ProgressListener = (fraction: number) => void;
+type ProgressListener = (fraction: number) => void;
 
 /** Publishes the fractions that `task` reports at `documentPath`, and deletes it afterwards. */
 export async function runWithProgress<Result>(

@@ -4,7 +4,7 @@ import type {InputAudioTrack} from 'mediabunny';
 import {OpusDecoder} from 'opus-decoder';
 import {mixToMono, SAMPLE_RATE} from './pcm';
 
-export interface PacketDecoder {
+interface PacketDecoder {
   /** Returns mono samples at SAMPLE_RATE. Damaged packets yield none. */
   decodePackets(packets: Uint8Array[]): Float32Array;
   free(): void;

@@ -8,7 +8,7 @@ import {MAX_WORKER_COUNT, type RecognizedWord, type SpeechEngine} from './speech
 /** Long enough to amortize the engine's start-up, short enough for even load and progress. */
 const MAX_BATCH_DURATION_SEC = 30;
 
-export interface TranscriptionOptions {
+interface TranscriptionOptions {
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
