@@ -174,12 +174,11 @@ test('reports no file after an encoder error', async () => {
   expect(await result).toMatchObject({stopReason: 'interruption', uri: null});
 });
 
-test('ends without a file when the recorder was released', async () => {
-  const {recorder, session, advanceTime, result} = await startSession();
+test('ends without a file, and waits for no timer, when the recorder was released', async () => {
+  const {recorder, session, result} = await startSession();
 
   recorder.release();
   session.stop('interruption');
-  await advanceTime(2);
 
   expect((await result).uri).toBeNull();
 });

@@ -80,9 +80,7 @@ export class RecordingSession {
     const stopReason = await stopRequest;
     stopPolling();
 
-    if (!this.finishStatus?.url) await this.closeFile();
-    // Only the event tells whether stopping worked, and iOS may send none after an interruption.
-    await pTimeout(finishEvent, {milliseconds: FINISH_EVENT_TIMEOUT_MS, message: false});
+    if (!this.finishStatus?.url) await this.closeFile(finishEvent);
     return this.createResult(stopReason);
   }
 
@@ -159,9 +157,11 @@ export class RecordingSession {
       this.stop('interruption');
   }
 
-  private async closeFile(): Promise<void> {
+  private async closeFile(finishEvent: Promise<void>): Promise<void> {
     try {
       await this.recorder.stop();
+      // Only the event tells whether stopping worked, and iOS may send none after an interruption.
+      await pTimeout(finishEvent, {milliseconds: FINISH_EVENT_TIMEOUT_MS, message: false});
     } catch {
       // The recorder has failed or was released. With no finish event, the result's `uri` is null.
     }
