@@ -40,7 +40,9 @@ function readStoredPhoto(page: Page): Promise<object> {
     const blob = await (await fetch(src)).blob();
     const bitmap = await createImageBitmap(blob);
     const {width, height} = bitmap;
-    const context = new OffscreenCanvas(width, height).getContext('2d')!;
+    const context = new OffscreenCanvas(width, height).getContext('2d', {
+      willReadFrequently: true,
+    })!;
     context.drawImage(bitmap, 0, 0);
     const readBrightness = (y: number): number | undefined =>
       context.getImageData(0, y, 1, 1).data[0];

@@ -97,6 +97,7 @@ test('transcription', async ({page, context}) => {
   await captureClip(page, 'voice-entry');
   await pressButton(page, 'View transcript');
   await captureScreen(page, 'voice-transcript');
+  await expect(getButton(page, 'Add to entry text')).toBeHidden();
   await pressButton(page, 'Close sheet');
   await pressButton(page, 'Delete recording 1');
   await captureScreen(page, 'voice-delete');

@@ -1,3 +1,4 @@
+import {shortenText} from '@hitherto/domain/backup/splitText';
 import type {EntryFields} from '@hitherto/domain/entries/entryFields';
 import {normalizeLine} from '@hitherto/domain/text/textSchemas';
 import {type Href, router} from 'expo-router';
@@ -10,19 +11,15 @@ import {drafts, entries, media} from '@/lib/database/schema/journal';
 import {type DraftSummary, listDrafts} from './draftRepository';
 import {useEditor} from './editorContext';
 
-const PREVIEW_LENGTH = 60;
+const PREVIEW_LENGTH = 40;
 
 function useDrafts(): DraftSummary[] {
   return useJournalQuery(['drafts'], [drafts, entries, media], listDrafts).data ?? [];
 }
 
 function getDraftPreview({fields, entryTitle}: DraftSummary): string {
-  const characters = [
-    ...normalizeLine(entryTitle ?? (fields.title?.trim() || fields.body || 'Untitled')),
-  ];
-  return (
-    characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '')
-  );
+  const text = entryTitle ?? (fields.title?.trim() || fields.body?.trim() || 'Untitled');
+  return shortenText(normalizeLine(text), PREVIEW_LENGTH);
 }
 
 function DraftNotice({

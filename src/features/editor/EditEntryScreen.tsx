@@ -36,7 +36,11 @@ export function EditEntryScreen(): ReactElement {
         <Dialog
           icon="document-text"
           title="Restore your unsaved changes?"
-          message="You were editing this entry and didn’t save."
+          message={
+            draft.mediaCount > 0
+              ? 'Discarding them also removes the photos and recordings you added.'
+              : 'You were editing this entry and didn’t save.'
+          }
           cancelLabel="Discard"
           onCancel={discard.run}
           confirmLabel="Restore"

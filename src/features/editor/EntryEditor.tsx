@@ -85,7 +85,7 @@ export function EntryEditor({
           />
           <EditorClips />
           <EditorImages isAdding={isAddingImages} />
-          <Row isWrapping style={styles.badges}>
+          <Row gap="none" isWrapping style={styles.badges}>
             <EditorScriptureBadges />
             <TagBadges />
             <SourceNameBadge />
@@ -105,5 +105,5 @@ export function EntryEditor({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl},
-  badges: {rowGap: 0},
+  badges: {columnGap: spacing.sm},
 });

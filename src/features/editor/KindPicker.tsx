@@ -1,7 +1,7 @@
 import type {EntryFields} from '@hitherto/domain/entries/entryFields';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {FieldFooter} from '@/components/ui/FieldFooter';
 import {Icon} from '@/components/ui/Icon';
@@ -12,13 +12,17 @@ import {KIND_OPTIONS} from '@/features/entries/entryAppearance';
 import {getTint} from '@/styles/colors';
 import {radii, spacing} from '@/styles/tokens';
 
+/** Above this, four labels do not fit in one row. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+
 export function KindPicker(): ReactElement {
   const {colors} = useTheme();
   const {field, fieldState} = useController<EntryFields, 'kind'>({name: 'kind'});
+  const isTwoByTwo = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
 
   return (
     <Column gap="xs">
-      <Row role="radiogroup" aria-label="Kind">
+      <Row role="radiogroup" aria-label="Kind" isWrapping={isTwoByTwo}>
         {KIND_OPTIONS.map(({value, shortLabel, icon, color}) => {
           const isChecked = value === field.value;
           const tileColors = isChecked
@@ -31,10 +35,15 @@ export function KindPicker(): ReactElement {
               label={shortLabel}
               aria-checked={isChecked}
               onPress={() => field.onChange(value)}
-              style={[styles.tile, tileColors]}
+              style={[styles.tile, isTwoByTwo && styles.halfWidth, tileColors]}
             >
               <Icon name={icon} size={22} color={color} />
-              <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="captionStrong"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={isTwoByTwo ? 2 : MAX_SINGLE_ROW_FONT_SCALE}
+              >
                 {shortLabel}
               </AppText>
             </Touchable>
@@ -55,4 +64,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.input,
   },
+  halfWidth: {flexBasis: '40%'},
 });

@@ -307,6 +307,18 @@ describe('transcription', () => {
     await waitFor(() => expect(mockKeepAwakeTags.size).toBe(0));
   });
 
+  test('adds an undone transcript again from its sheet', async () => {
+    mockRequestTranscript.mockResolvedValueOnce('A river.');
+    await launchWithClips(1, {initialUrl: '/entries/entry/edit', account: {premiumState: 'trial'}});
+    await pressControl('Transcribe');
+    await pressControl('Undo');
+    await pressControl('View transcript');
+
+    await pressControl('Add to entry text');
+
+    expect(screen.getByLabelText('Entry text').props.value).toBe('A river.');
+  });
+
   test('offers a retry after a failure', async () => {
     mockRequestTranscript.mockRejectedValueOnce(new Error('internal'));
     mockRequestTranscript.mockResolvedValueOnce('A river.');

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  actions: {marginTop: -spacing.xs, marginRight: -spacing.sm, marginBottom: -spacing.sm},
+  actions: {marginTop: -spacing.xs, marginRight: -spacing.sm, marginBottom: -spacing.xs},
   transcriptAction: {flexGrow: 1, alignItems: 'flex-start'},
 });

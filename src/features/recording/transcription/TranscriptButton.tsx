@@ -1,12 +1,13 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useId, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Badge, BadgeButton} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
-import {useJournal} from '@/context/journal';
+import {useJournal, useJournalQuery} from '@/context/journal';
 import {useAction} from '@/context/useAction';
 import type {MediaItem} from '@/features/media/mediaRepository';
 import {useHasPremiumAccess} from '@/features/subscription/usePremiumGate';
+import {getBody} from './bodyUpdates';
 import {addTranscriptToBody, useTranscriptions} from './transcriptionJobs';
 import {useTranscribeClip} from './useTranscribeClip';
 
@@ -18,7 +19,10 @@ interface TranscriptSheetProps {
 
 function TranscriptSheet({clip, transcript, onClose}: TranscriptSheetProps): ReactElement {
   const journal = useJournal();
-  const isAdded = useTranscriptions((all) => all[clip.id]?.status === 'added');
+  // Read once each time that the sheet opens.
+  const {data: body} = useJournalQuery(['body', useId()], [], () => getBody(journal, clip.entryId));
+  const isJustAdded = useTranscriptions((all) => all[clip.id]?.status === 'added');
+  const canAdd = body !== undefined && !body.includes(transcript) && !isJustAdded;
   const addition = useAction(() => addTranscriptToBody(journal, clip, transcript).then(onClose));
 
   return (
@@ -26,7 +30,7 @@ function TranscriptSheet({clip, transcript, onClose}: TranscriptSheetProps): Rea
       title="Transcript"
       onClose={onClose}
       footer={
-        !isAdded && <Button label="Add to entry text" variant="outline" onPress={addition.run} />
+        canAdd && <Button label="Add to entry text" variant="outline" onPress={addition.run} />
       }
     >
       <AppText variant="detail" color="textSecondary">

@@ -1,3 +1,4 @@
+import {getEntry} from '@/features/entries/entryRepository';
 import type {Media} from '@/lib/database/schema/journal';
 import type {Journal} from '@/lib/journal';
 import {updateStoredBody} from './transcriptRepository';
@@ -18,6 +19,13 @@ export function registerBodyEditor(entryId: string, editor: BodyEditor): () => v
   return () => {
     if (editorsByEntryId.get(entryId) === editor) editorsByEntryId.delete(entryId);
   };
+}
+
+/** Reads the entry's open editor, and otherwise the saved entry. */
+export async function getBody(journal: Journal, entryId: string): Promise<string> {
+  const editor = editorsByEntryId.get(entryId);
+  if (editor && !editor.isFinished()) return editor.getBody();
+  return (await getEntry(journal, entryId))?.body ?? '';
 }
 
 /**
