@@ -5,6 +5,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {createCollection} from '@/features/collections/collectionRepository';
 import {saveEntry} from '@/features/entries/entryRepository';
 import {addPrayer, changeStatus} from '@/features/followUps/followUpRepository';
+import type {Database} from '@/lib/database/database';
 import {getToday, type Journal} from '@/lib/journal';
 import sampleEntries from './sampleEntries.json';
 
@@ -58,12 +59,23 @@ async function seedEntry(
   await changeStatus(journalAtOutcome, entryId, sample.status as EntryStatus, {text: outcome});
 }
 
-/** Adds two years of invented entries through the app's own repositories. */
-export async function seedJournal(journal: Journal): Promise<void> {
+async function seedEntries(journal: Journal): Promise<void> {
   const collectionIds = new Map<string | undefined, string>();
   for (const name of new Set(sampleEntries.flatMap(({collectionName}) => collectionName ?? []))) {
     collectionIds.set(name, await createCollection(journal, name));
   }
   for (const sample of sampleEntries)
     await seedEntry(journal, sample, collectionIds.get(sample.collectionName) ?? null);
+}
+
+/** Adds two years of invented entries through the app's own repositories. */
+export function seedJournal(journal: Journal): Promise<void> {
+  // In one transaction, so that the open screens reload once and not after every write.
+  return journal.database.write((db) => {
+    const runTask: Database['write'] = (task) => task(db);
+    return seedEntries({
+      ...journal,
+      database: {...journal.database, read: runTask, write: runTask},
+    });
+  });
 }
