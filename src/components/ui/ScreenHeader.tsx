@@ -12,6 +12,8 @@ import {IconTile} from './IconTile';
 import {Column, Row} from './Layout';
 
 const LONG_TITLE_LENGTH = 40;
+// The header does not scroll, so large text must leave room for the content.
+const MAX_FONT_MULTIPLIER = 1.3;
 
 interface ScreenHeaderProps {
   title: string;
@@ -40,7 +42,11 @@ export function ScreenHeader({
   const overlineText = overline ? (
     <Row>
       {overlineIcon && <Icon name={overlineIcon} size={15} color="onHeaderSecondary" />}
-      <AppText variant={isCompact ? 'caption' : 'detailStrong'} color="onHeaderSecondary">
+      <AppText
+        variant={isCompact ? 'caption' : 'detailStrong'}
+        color="onHeaderSecondary"
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      >
         {overline}
       </AppText>
     </Row>
@@ -61,7 +67,13 @@ export function ScreenHeader({
             </Row>
             {isCompact && (
               <Column gap="none" isFlexible style={styles.compactTitle}>
-                <AppText role="heading" variant="cardTitle" color="onHeader" numberOfLines={1}>
+                <AppText
+                  role="heading"
+                  variant="cardTitle"
+                  color="onHeader"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+                >
                   {title}
                 </AppText>
                 {overlineText}
@@ -81,7 +93,7 @@ export function ScreenHeader({
                 role="heading"
                 variant={title.length > LONG_TITLE_LENGTH ? 'sectionTitle' : 'screenTitle'}
                 color="onHeader"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
               >
                 {title}
               </AppText>

@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string>({
               variant="detailStrong"
               color={isSelected ? 'text' : 'textSecondary'}
               isCentered
+              maxFontSizeMultiplier={1.3}
             >
               {label}
             </AppText>
