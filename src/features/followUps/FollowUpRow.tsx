@@ -77,7 +77,7 @@ export function FollowUpRow({entry, followUp}: {entry: Entry; followUp: FollowUp
         <Dialog
           icon="trash"
           title="Delete this follow-up?"
-          message="It is erased from this entry’s story for good."
+          message="It is erased for good, here and in any team you shared it with."
           confirmLabel="Delete"
           isDestructive
           isLoading={remove.isRunning}

@@ -6,8 +6,9 @@ import {DateSheet} from '@/components/ui/DateSheet';
 import {Row} from '@/components/ui/Layout';
 import {Sheet} from '@/components/ui/Sheet';
 import {TextField} from '@/components/ui/TextField';
-import {useJournalQuery, useToday} from '@/context/journal';
+import {useJournal, useJournalQuery, useToday} from '@/context/journal';
 import {useAction} from '@/context/useAction';
+import {useAutosave} from '@/context/useAutosave';
 import type {Entry, FollowUp} from '@/lib/database/schema/journal';
 import {playSuccessHaptic} from '@/lib/device/haptics';
 import {formatShortDate} from '@/lib/formatting';
@@ -15,9 +16,9 @@ import {
   type FollowUpDraftId,
   type FollowUpValues,
   getFollowUpDraft,
+  saveFollowUpDraft,
 } from './followUpDraftRepository';
 import {getFollowUpTextSchema} from './followUpRepository';
-import {useFollowUpDraftAutosave} from './useFollowUpDraftAutosave';
 
 const FIELD_TEXTS = {
   note: {label: 'Follow-up', placeholder: 'What has happened, or what have you seen since?'},
@@ -52,13 +53,16 @@ function FollowUpForm({
   draftId,
   draft,
 }: FollowUpFormProps): ReactElement {
+  const journal = useJournal();
   const today = useToday();
   const savedValues = {text: followUp?.text ?? '', occurredAt: followUp?.occurredAt ?? today};
   const [values, setValues] = useState(draft ?? savedValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const {scheduleSave, flushSave} = useFollowUpDraftAutosave(draftId);
+  const {scheduleSave, flushSave} = useAutosave((draftValues: FollowUpValues | null) =>
+    saveFollowUpDraft(journal, draftId, draftValues),
+  );
   const {error} = getFollowUpTextSchema(kind).safeParse(values.text);
   const dateText = formatShortDate(values.occurredAt, today);
 

@@ -1,5 +1,7 @@
 import {deleteEntry, purgeEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry} from '@/features/entries/entryRepository';
+import {listOwnShares, shareEntry, shareFollowUp} from '@/features/teams/storage/shareRepository';
+import {listSyncItems} from '@/lib/sync/syncQueue';
 import {createTestEntry, createTestJournal} from '../../../dev/testing/testJournal';
 import {getFollowUpDraft, saveFollowUpDraft} from './followUpDraftRepository';
 import {
@@ -69,6 +71,21 @@ describe('a note', () => {
     await expect(updateFollowUp(journal, id, {text: '', occurredAt})).rejects.toThrow(
       'Write a few words',
     );
+  });
+
+  test('is removed from a team when it is deleted', async () => {
+    const entry = await getEntry(journal, entryId);
+    const note = await createNote('He called.');
+    await shareEntry(journal, entry, {
+      teamIds: ['team'],
+      audience: 'team',
+      includesTags: false,
+      customBody: '',
+    });
+    await shareFollowUp(journal, (await listOwnShares(journal))[0].id, entry, note);
+    await deleteFollowUp(journal, note.id);
+
+    expect((await listSyncItems(journal.database)).at(-1).type).toBe('share.deleteFollowUp');
   });
 
   test('is deleted alone', async () => {

@@ -8,6 +8,7 @@ import {desc, eq, sql} from 'drizzle-orm/sql';
 import type {z} from 'zod';
 import {updateEntryIndexes} from '@/features/entries/entryIndexes';
 import {updateEntryRow} from '@/features/entries/entryRepository';
+import {unshareFollowUpEverywhere} from '@/features/teams/unshareEntryEverywhere';
 import type {Queries} from '@/lib/database/database';
 import {type FollowUp, followUps} from '@/lib/database/schema/journal';
 import {getToday, type Journal} from '@/lib/journal';
@@ -121,6 +122,7 @@ export function updateFollowUp(
   });
 }
 
+/** Also removes the follow-up from every team that it was shared with. */
 export function deleteFollowUp(journal: Journal, followUpId: string): Promise<void> {
   return journal.database.write(async (db) => {
     const [deleted] = await db
@@ -130,6 +132,7 @@ export function deleteFollowUp(journal: Journal, followUpId: string): Promise<vo
     if (!deleted) return;
     await deleteFollowUpDraft(db, {entryId: deleted.entryId, draftKey: followUpId});
     await updateEntryIndexes(db, deleted.entryId);
+    await unshareFollowUpEverywhere(db, deleted.entryId, followUpId);
   });
 }
 
