@@ -46,6 +46,8 @@ export function PromptLayout({
         <Row gap="none">{actions}</Row>
       </Row>
       <ScrollView
+        // Otherwise the first tap in a child sheet only dismisses the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentColumn, styles.content, message ? styles.centered : null]}
       >
         <Column gap="sm" style={styles.heading}>
