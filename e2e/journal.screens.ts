@@ -6,6 +6,7 @@ import {
   fillField,
   getButton,
   getText,
+  openDevTools,
   openTab,
   pressButton,
   signInAsNewAccount,
@@ -50,6 +51,9 @@ test('journal', async ({page}) => {
   await addSampleJournal(page);
   await expect(getText(page, 'Sample journal added')).toBeHidden();
   await captureScreen(page, 'home');
+  await pressButton(page, 'Filter by tag');
+  await captureScreen(page, 'home-filter-tags');
+  await pressButton(page, 'Close sheet');
   await pressButton(page, 'Filter by status');
   await captureScreen(page, 'home-filter');
   await chooseOption(page, 'In progress');
@@ -93,4 +97,45 @@ test('journal', async ({page}) => {
   await captureScreen(page, 'entry-long-title');
   await pressButton(page, 'View photo 1');
   await captureScreen(page, 'entry-photo');
+});
+
+test('long names and titles', async ({page}) => {
+  const collectionName = 'Words over the Featherstonehaugh-Okonkwo family, 2019 onward';
+  const title =
+    'The river that ran under the front door of the house I grew up in, and turned everything that it touched a deep green';
+  await signInAsNewAccount(page, {displayName: 'Oluwadamilola-Elizabeth Okonkwo'});
+  await openTab(page, 'Collections');
+  await pressButton(page, 'New collection');
+  await fillField(page, 'Collection name', collectionName);
+  await captureScreen(page, 'collection-new');
+  await pressButton(page, 'Create');
+  await pressButton(page, collectionName);
+  await captureScreen(page, 'collection-empty');
+
+  await pressButton(page, 'Add an entry to this collection');
+  await chooseOption(page, 'Scripture');
+  await fillField(page, 'Title', title);
+  await fillField(page, 'Entry text', 'Nobody in the house was afraid of it. '.repeat(4));
+  await pressButton(page, 'Given by');
+  await fillField(page, 'Name', 'Pastor Mary-Elizabeth Featherstonehaugh of Grace Chapel');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, 'Edit entry')).toBeVisible();
+  await captureScreen(page, 'entry-long-names');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await openDevTools(page);
+  await pressButton(page, '+20 days');
+  await pressButton(page, 'Close sheet');
+  await openTab(page, 'Home');
+  await expect(getButton(page, /^Remembrance: /)).toBeVisible();
+  await captureScreen(page, 'home-long-names');
+  await pressButton(page, /^Remembrance: /);
+  await captureScreen(page, 'remembrance-prompt-long');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Filter by kind');
+  await chooseOption(page, 'Dream');
+  await getButton(page, 'Clear filters').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-no-results');
 });

@@ -24,6 +24,9 @@ test('search, calendar and Recently deleted', async ({page}) => {
   await pressButton(page, 'Calendar');
   await pressButton(page, 'Previous month');
   await captureScreen(page, 'calendar');
+  await pressButton(page, 'Next year');
+  await getText(page, /^Nothing recorded in/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-no-entries');
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Keys for a door/);
@@ -36,4 +39,9 @@ test('search, calendar and Recently deleted', async ({page}) => {
   await pressButton(page, 'Recently deleted');
   await expect(getText(page, 'Entry deleted')).toBeHidden();
   await captureScreen(page, 'recently-deleted');
+  await pressButton(page, 'Delete for good');
+  await captureScreen(page, 'recently-deleted-purge');
+  await pressButton(page, 'Delete');
+  await expect(getText(page, 'Nothing deleted')).toBeVisible();
+  await captureScreen(page, 'recently-deleted-empty');
 });

@@ -102,9 +102,9 @@ export function CalendarScreen(): ReactElement {
         }
         emptyState={
           <AppText color="textSecondary" isCentered style={styles.emptyText}>
-            No entries{' '}
-            {selectedDate ? `on ${formatLongDate(selectedDate)}` : `in ${formatMonth(visibleDate)}`}
-            . Days with a dot have one.
+            {selectedDate
+              ? `Nothing recorded on ${formatLongDate(selectedDate)}. Choose a day with a dot.`
+              : `Nothing recorded in ${formatMonth(visibleDate)}.`}
           </AppText>
         }
       />

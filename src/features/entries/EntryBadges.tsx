@@ -2,6 +2,7 @@ import type {EntryKind, EntryStatus} from '@hitherto/domain/entries/entryTypes';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Badge} from '@/components/ui/Badge';
+import {Icon} from '@/components/ui/Icon';
 import {IconTile} from '@/components/ui/IconTile';
 import {Row} from '@/components/ui/Layout';
 import {KIND_APPEARANCE, STATUS_APPEARANCE} from './entryAppearance';
@@ -20,7 +21,7 @@ export function KindLabel({kind}: {kind: EntryKind}): ReactElement {
 
 export function CardCaption({text}: {text: string}): ReactElement {
   return (
-    <AppText variant="captionStrong" color="textTertiary" style={{flexShrink: 0}}>
+    <AppText variant="captionStrong" color="textTertiary">
       {text}
     </AppText>
   );
@@ -34,7 +35,7 @@ export function EntryCardHeading({
   caption: string;
 }): ReactElement {
   return (
-    <Row isSpaceBetween>
+    <Row isSpaceBetween isWrapping>
       <KindLabel kind={kind} />
       <CardCaption text={caption} />
     </Row>
@@ -44,4 +45,16 @@ export function EntryCardHeading({
 export function StatusBadge({status}: {status: EntryStatus}): ReactElement {
   const {label, icon, color} = STATUS_APPEARANCE[status];
   return <Badge text={label} icon={icon} color={color} />;
+}
+
+export function SourceNameLine({sourceName}: {sourceName: string}): ReactElement | null {
+  if (sourceName === '') return null;
+  return (
+    <Row>
+      <Icon name="person" size={15} color="textSecondary" />
+      <AppText variant="detailStrong" color="textSecondary">
+        {`Given by ${sourceName}`}
+      </AppText>
+    </Row>
+  );
 }

@@ -59,7 +59,7 @@ export function EntryCard({
           </AppText>
         )}
       </Column>
-      <Row isSpaceBetween>
+      <Row isSpaceBetween isWrapping>
         <StatusBadge status={status} />
         <Row style={{flexShrink: 1}}>
           {audioDurationSec !== null && (

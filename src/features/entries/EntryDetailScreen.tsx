@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {NotFoundScreen} from '@/components/NotFoundScreen';
 import {PendingScreen} from '@/components/PendingScreen';
 import {AppText} from '@/components/ui/AppText';
-import {Badge, BadgeButton} from '@/components/ui/Badge';
+import {BadgeButton} from '@/components/ui/Badge';
 import {Row} from '@/components/ui/Layout';
 import {Screen, ScreenFooter, ScreenScrollView} from '@/components/ui/Screen';
 import {HeaderButton, ScreenHeader} from '@/components/ui/ScreenHeader';
@@ -23,6 +23,7 @@ import type {Entry} from '@/lib/database/schema/journal';
 import {formatLongDate} from '@/lib/formatting';
 import {spacing} from '@/styles/tokens';
 import {KIND_APPEARANCE} from './entryAppearance';
+import {SourceNameLine} from './EntryBadges';
 import {EntryMenuButton} from './EntryMenuButton';
 import {useEntry} from './entryQueries';
 
@@ -65,9 +66,9 @@ function EntryDetail({entry, onDeletingChange}: EntryDetailProps): ReactElement 
               onPress={() => router.navigate(`/collections/${collection.id}`)}
             />
           )}
-          {entry.sourceName !== '' && <Badge text={`Given by ${entry.sourceName}`} icon="person" />}
           <ResurfacingBadge entry={entry} />
         </Row>
+        <SourceNameLine sourceName={entry.sourceName} />
         {entry.body !== '' && (
           <AppText variant="entryBody" selectable>
             {entry.body}

@@ -43,7 +43,12 @@ export function TimelineRow({
       <AppText variant="detailStrong" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="captionStrong" color="textTertiary" style={styles.date}>
+      <AppText
+        variant="captionStrong"
+        color="textTertiary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.date}
+      >
         {dateText}
       </AppText>
       <View style={styles.actionIcon}>

@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
@@ -12,13 +12,26 @@ import {useJournal} from '@/context/journal';
 import type {EntryCounts} from '@/features/entries/entryListRepository';
 import {useProfile} from '@/features/profile/useProfile';
 import {useRecordNewEntry} from '@/features/recording/useRecordNewEntry';
+import {useOnForeground} from '@/lib/device/useAppStateChange';
 import {formatEntryCount} from '@/lib/formatting';
 import {MIN_TOUCH_SIZE, radii, spacing} from '@/styles/tokens';
+
+// The greeting and the counts share their row with two buttons.
+const MAX_FONT_SCALE = 1.3;
 
 function getGreeting(hour: number): string {
   if (hour < 4) return 'Peace to you';
   if (hour < 12) return 'Good morning';
   return hour < 17 ? 'Good afternoon' : 'Good evening';
+}
+
+/** The local hour, as of the last time that the app came to the foreground. */
+function useHour(): number {
+  const {clock} = useJournal();
+  const getHour = (): number => new Date(clock.getTime()).getHours();
+  const [hour, setHour] = useState(getHour);
+  useOnForeground(() => setHour(getHour()));
+  return hour;
 }
 
 function CountsLine({entryCount, fulfilledCount}: EntryCounts): ReactElement {
@@ -29,7 +42,7 @@ function CountsLine({entryCount, fulfilledCount}: EntryCounts): ReactElement {
       onPress={() => router.navigate('/testimonies')}
       style={styles.counts}
     >
-      <AppText variant="detail" color="onHeaderSecondary">
+      <AppText variant="detail" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </AppText>
       <Icon name="chevron-forward" size={14} color="onHeaderSecondary" />
@@ -39,17 +52,23 @@ function CountsLine({entryCount, fulfilledCount}: EntryCounts): ReactElement {
 
 /** `counts` is undefined while loading. */
 export function HeroCard({counts}: {counts: EntryCounts | undefined}): ReactElement {
-  const {clock} = useJournal();
+  const hour = useHour();
   const [firstName] = useProfile().displayName.split(' ');
   const recordNewEntry = useRecordNewEntry();
   const isJournalEmpty = counts?.entryCount === 0;
-  const greeting = isJournalEmpty ? 'Welcome' : getGreeting(new Date(clock.getTime()).getHours());
+  const greeting = isJournalEmpty ? 'Welcome' : getGreeting(hour);
 
   return (
     <HeaderGradient style={styles.card}>
       <Row gap="none">
         <Column gap="none" isFlexible style={styles.heading}>
-          <AppText role="heading" variant="sectionTitle" color="onHeader" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="sectionTitle"
+            color="onHeader"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {greeting}, {firstName}
           </AppText>
           {isJournalEmpty && (

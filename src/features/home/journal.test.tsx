@@ -3,6 +3,7 @@ import {router} from 'expo-router';
 import {createCollection} from '@/features/collections/collectionRepository';
 import {deleteEntry, listDeletedEntries} from '@/features/entries/entryDeletionRepository';
 import {
+  changeAppState,
   chooseOption,
   fillField,
   launchSignedIn,
@@ -32,6 +33,19 @@ const findCard = (title) => screen.findByRole('button', {name: new RegExp(`^${ti
 test('groups entries under their month', async () => {
   await launchWithEntries();
   expect(await screen.findByText('January 2023')).toBeVisible();
+});
+
+test('updates the greeting when the app returns to the foreground', async () => {
+  const {services} = await launchSignedIn({
+    arrange(journal, {clock}) {
+      clock.setTime(new Date().setHours(9));
+      return createTestEntry(journal);
+    },
+  });
+  await screen.findByText(/^Good morning/);
+  services.clock.setTime(new Date(services.clock.getTime()).setHours(19));
+  await changeAppState('active');
+  expect(await screen.findByText(/^Good evening/)).toBeVisible();
 });
 
 test('filters by status', async () => {

@@ -7,7 +7,7 @@ import {Icon} from '@/components/ui/Icon';
 import {Divider, Row} from '@/components/ui/Layout';
 import {Touchable} from '@/components/ui/Touchable';
 import {useJournalQuery, useToday} from '@/context/journal';
-import {KindLabel, StatusBadge} from '@/features/entries/EntryBadges';
+import {KindLabel, SourceNameLine, StatusBadge} from '@/features/entries/EntryBadges';
 import {formatPrayerCount} from '@/features/followUps/followUpFormatting';
 import {getPrayerHistory, type PrayerHistory} from '@/features/followUps/timelineRepository';
 import {ImageGrid} from '@/features/media/ImageGrid';
@@ -59,7 +59,10 @@ export function PromptEntryCard({entry}: {entry: Entry}): ReactElement {
         <KindLabel kind={entry.kind} />
         <StatusBadge status={entry.status} />
       </Row>
-      <AppText variant="sectionTitle">{entry.title}</AppText>
+      <AppText variant="sectionTitle" maxFontSizeMultiplier={1.5}>
+        {entry.title}
+      </AppText>
+      <SourceNameLine sourceName={entry.sourceName} />
       {entry.body !== '' && <AppText variant="entryBody">{entry.body}</AppText>}
       <EntryClips entryId={entry.id} />
       <ImageGrid images={images} />

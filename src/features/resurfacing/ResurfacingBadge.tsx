@@ -1,8 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {Badge, BadgeButton} from '@/components/ui/Badge';
+import {Row} from '@/components/ui/Layout';
 import {useToday} from '@/context/journal';
 import type {Entry} from '@/lib/database/schema/journal';
 import {formatShortDate} from '@/lib/formatting';
+import {MIN_TOUCH_SIZE} from '@/styles/tokens';
 import {ReminderDateSheet} from './ReminderDateSheet';
 import {useResurfacingPreference} from './useResurfacingPreference';
 
@@ -12,7 +14,14 @@ export function ResurfacingBadge({entry}: {entry: Entry}): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {setReminderDate} = useResurfacingPreference(entry);
 
-  if (entry.isResurfacingDisabled) return <Badge text="Won’t come back" icon="eye-off" />;
+  if (entry.isResurfacingDisabled) {
+    // As tall as the badge buttons beside it.
+    return (
+      <Row style={{minHeight: MIN_TOUCH_SIZE}}>
+        <Badge text="Won’t come back" icon="eye-off" />
+      </Row>
+    );
+  }
   if (!entry.reminderDate) return null;
   const text = `Reminder · ${formatShortDate(entry.reminderDate, today)}`;
   return (

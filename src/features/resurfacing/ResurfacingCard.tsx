@@ -27,7 +27,7 @@ function CardHeading({subtitle, isDone}: {subtitle: string; isDone?: boolean}): 
     <Row gap="md">
       {isDone ? <IconTile icon="checkmark" color="fulfilled" /> : <IconTile icon="hourglass" />}
       <Column gap="none" isFlexible>
-        <AppText role="heading" variant="sectionTitle">
+        <AppText role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.3}>
           Remembrance
         </AppText>
         <AppText variant="captionStrong" color="textTertiary">
@@ -76,8 +76,8 @@ function IdleCard({resurfacing}: {resurfacing: IdleResurfacing}): ReactElement {
   return (
     <Card>
       <CardHeading subtitle={getIdleTitle(resurfacing)} isDone={resurfacing.isAnswered} />
-      <Row>
-        <AppText variant="detail" color="textSecondary" style={{flex: 1}}>
+      <Row isWrapping isSpaceBetween>
+        <AppText variant="detail" color="textSecondary" style={{flexGrow: 1, flexBasis: '50%'}}>
           {getIdleMessage(resurfacing, today)}
         </AppText>
         {hasEligibleEntry(resurfacing, today) && (
