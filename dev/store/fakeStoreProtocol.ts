@@ -14,7 +14,7 @@ export const STORE_EVENTS = [
 export type StoreEvent = (typeof STORE_EVENTS)[number];
 
 export const CHECKOUT_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'] as const;
-export type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
+type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
 
 /** Settings apply to one customer, so that concurrent tests can share the fake store. */
 export interface CustomerSettings {

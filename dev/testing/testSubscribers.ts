@@ -10,7 +10,7 @@ import {createFakeStoreClient, type FakeStoreClient} from '../store/fakeStoreCli
 import {createTestAccount} from './testAccounts';
 
 /** An account and a customer of the fake store, with the functions called in this process. */
-export interface TestSubscriber {
+interface TestSubscriber {
   uid: string;
   store: FakeStoreClient;
   getAccountToken(): Promise<string>;

@@ -18,7 +18,7 @@ export interface PurchaseRecord {
 }
 
 /** Overwrites the record of a purchase that a plan change replaced, so that it stays unusable. */
-export interface RetiredPurchaseRecord {
+interface RetiredPurchaseRecord {
   uid: null;
 }
 

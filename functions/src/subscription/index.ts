@@ -13,7 +13,7 @@ import {refreshDuePurchases} from './refreshDuePurchases';
 import type {StoreClients} from './stores/storeClient';
 import {refreshAccountPurchases, verifyPurchase} from './verifyPurchase';
 
-export interface SubscriptionFunctions {
+interface SubscriptionFunctions {
   getAccountToken: CallableFunction<unknown, Promise<GetAccountTokenResponse>>;
   verifyEntitlement: CallableFunction<unknown, Promise<VerifyEntitlementResponse>>;
   refreshEntitlements: ScheduleFunction;

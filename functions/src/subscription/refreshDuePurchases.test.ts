@@ -1,4 +1,5 @@
 import {Timestamp} from 'firebase-admin/firestore';
+import {logger} from 'firebase-functions/logger';
 import {
   createTestSubscriber,
   storeClients,
@@ -22,6 +23,9 @@ async function createDueSubscriber(event) {
   return subscriber;
 }
 
+// The job also visits the due purchases of other tests, which can be in a store outage.
+beforeEach(() => void jest.spyOn(logger, 'error').mockImplementation());
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => Promise.all([firestore.terminate(), adminFirestore.terminate()]));
 
 test.each([
@@ -50,6 +54,19 @@ test('retries on the next run after a store outage', async () => {
   await subscriber.store.updateSettings({hasOutage: false});
   await runScheduledJob();
   expect(await readState(subscriber)).toBe('active');
+});
+
+test('logs a failed refresh without its purchase token', async () => {
+  const subscriber = await createTestSubscriber();
+  const purchase = await subscriber.subscribe();
+  await markAsDue(purchase);
+  await subscriber.store.updateSettings({hasOutage: true});
+  await runScheduledJob();
+  await subscriber.store.updateSettings({hasOutage: false});
+
+  const logText = logger.error.mock.calls.join('\n');
+  expect(logText).toContain(getPurchaseDocument(purchase).path);
+  expect(logText).not.toContain(purchase.purchaseToken);
 });
 
 test('refreshes the purchases behind a full page of failures', async () => {

@@ -1,5 +1,5 @@
 import {Timestamp} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 import {ownedPurchases} from './documents';
 import type {StoreClients} from './stores/storeClient';
 import {refreshPurchase} from './verifyPurchase';

@@ -1,6 +1,7 @@
 import {STORE_TYPES} from '@hitherto/domain/subscription/products';
 import {millisecondsInDay} from 'date-fns/constants';
 import {Timestamp} from 'firebase-admin/firestore';
+import {logger} from 'firebase-functions/logger';
 import {createTestSubscriber, storeClients} from '../../../dev/testing/testSubscribers';
 import {adminFirestore} from '../../../dev/admin';
 import {firestore} from '../lib/firestore';
@@ -8,6 +9,7 @@ import {checkPremiumAccess} from '../lib/premiumAccess';
 
 const getDaysUntil = (time) => Math.round((time - Date.now()) / millisecondsInDay);
 
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => Promise.all([firestore.terminate(), adminFirestore.terminate()]));
 
 describe.each(STORE_TYPES)('%s', (storeType) => {
@@ -69,6 +71,7 @@ describe.each(STORE_TYPES)('%s', (storeType) => {
     const expectedEntitlement = await subscriber.readEntitlement();
     await subscriber.store.applyEvent('expire');
     await subscriber.store.updateSettings({hasOutage: true});
+    jest.spyOn(logger, 'error').mockImplementation();
 
     await expect(subscriber.verify()).rejects.toMatchObject({
       details: {reason: 'store_unavailable'},
@@ -90,12 +93,12 @@ test('keeps the free plan while a Google Play payment is pending', async () => {
 test('acknowledges a Google Play purchase', async () => {
   const subscriber = await createTestSubscriber({storeType: 'google_play'});
   const {purchaseToken} = await subscriber.checkOut();
-  const needsAcknowledgement = async () =>
+  const readNeedsAcknowledgement = async () =>
     (await storeClients.google_play.fetchSubscription(purchaseToken)).needsAcknowledgement;
 
-  expect(await needsAcknowledgement()).toBe(true);
+  expect(await readNeedsAcknowledgement()).toBe(true);
   await subscriber.verify({storeType: 'google_play', purchaseToken});
-  expect(await needsAcknowledgement()).toBe(false);
+  expect(await readNeedsAcknowledgement()).toBe(false);
 });
 
 test('grants no second trial through another store', async () => {

@@ -1,5 +1,5 @@
 import type {PurchaseReference} from '@hitherto/domain/subscription/contracts';
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 import {createRefusal} from '../lib/callable';
 import {ownedPurchases, type PurchaseRecord} from './documents';
 import {recordPurchase, type StoreReport} from './recordPurchase';

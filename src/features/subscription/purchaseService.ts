@@ -35,7 +35,7 @@ export function requestVerification(
   return callFunction(functions, 'verifyEntitlement', purchase);
 }
 
-export async function submitPurchase(
+async function submitPurchase(
   functions: Functions,
   purchase: StorePurchase,
 ): Promise<PurchaseOutcome> {

@@ -27,7 +27,7 @@ export interface StorePurchase {
   finish(): Promise<void>;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   {status: 'purchased'; purchase: StorePurchase} | {status: 'pending'} | {status: 'cancelled'};
 
 /** The phone's app store. Each method rejects when the store cannot be reached or fails. */

@@ -15,7 +15,7 @@ const credentialsSchema = z.object({
 });
 const errorSchema = z.object({errorCode: z.number()});
 
-export interface AppStoreClientOptions {
+interface AppStoreClientOptions {
   productionUrl: string;
   sandboxUrl: string;
   /** Returns the In-App Purchase key. Secrets are readable only while a function runs. */

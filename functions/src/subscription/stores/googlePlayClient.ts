@@ -6,7 +6,7 @@ import {assertSuccess, sendStoreRequest, type StoreClient} from './storeClient';
 // A token that is malformed or another app's, is not found, or expired over 60 days ago.
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
-export interface GooglePlayClientOptions {
+interface GooglePlayClientOptions {
   apiUrl: string;
   /** Returns the service account's JSON key. Secrets are readable only while a function runs. */
   getCredentials(): unknown;

@@ -3,7 +3,7 @@ import {createLineSchema} from '../text/textSchemas';
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
-export const REMINDER_FREQUENCIES = ['off', 'daily', 'weekly'] as const;
+const REMINDER_FREQUENCIES = ['off', 'daily', 'weekly'] as const;
 export type ReminderFrequency = (typeof REMINDER_FREQUENCIES)[number];
 
 export const profileFieldsSchema = z.object({

@@ -1,5 +1,4 @@
-export const PREMIUM_STATES = ['none', 'trial', 'active', 'lapsed'] as const;
-export type PremiumState = (typeof PREMIUM_STATES)[number];
+export type PremiumState = 'none' | 'trial' | 'active' | 'lapsed';
 
 /** The server-written fields of `users/{uid}`, with Timestamps as epoch milliseconds. */
 export interface Entitlement {
@@ -9,7 +8,7 @@ export interface Entitlement {
 }
 
 /** The same fields as stored. All are absent until the account's first verified purchase. */
-export interface EntitlementFields {
+interface EntitlementFields {
   premiumState?: PremiumState;
   trialEndsAt?: {toMillis(): number} | null;
   premiumExpiresAt?: {toMillis(): number} | null;
