@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Button';
 import {Dialog} from '@/components/ui/Dialog';
 import {formatSkippedCount} from './transferText';
 import {TransferSheet} from './TransferSheet';
@@ -18,7 +19,6 @@ export function BackupOverlay({backup}: {backup: BackupAction}): ReactElement {
       title="Is your backup saved?"
       message="Keep it somewhere private, away from this phone. Anyone who has the file can read it."
       cancelLabel="Not yet"
-      onCancel={backup.shareAgain}
       confirmLabel="Yes, it’s saved"
       onConfirm={backup.confirm}
       onClose={backup.dismiss}
@@ -29,6 +29,13 @@ export function BackupOverlay({backup}: {backup: BackupAction}): ReactElement {
           longer has, so keep your older backups too.
         </AppText>
       )}
+      <Button
+        label="Choose where to save it"
+        icon="share-outline"
+        variant="text"
+        isCompact
+        onPress={backup.shareAgain}
+      />
     </Dialog>
   );
 }

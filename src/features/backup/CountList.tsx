@@ -9,6 +9,7 @@ interface CountRow {
   count: number;
   nouns: [singular: string, plural?: string];
   subtitle?: string;
+  onPress?: () => void;
 }
 
 /** Lists the rows whose count is not zero. */

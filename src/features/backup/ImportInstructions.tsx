@@ -14,7 +14,7 @@ const INSTRUCTIONS: Record<ImportPlan['format'], ComponentProps<typeof InfoCard>
       icon: 'git-merge',
       title: 'Nothing here is lost',
       message:
-        'The backup joins your journal. Where both have the same entry, the latest edit wins, and any text it replaces is kept as a follow-up.',
+        'The backup joins your journal. Where both have the same entry, the latest edit wins, and entry text that it replaces is kept as a follow-up.',
     },
   ],
   dayOne: [
@@ -28,7 +28,7 @@ const INSTRUCTIONS: Record<ImportPlan['format'], ComponentProps<typeof InfoCard>
       icon: 'calendar',
       title: 'Your years come with you',
       message:
-        'Entries keep their dates, tags, photos and recordings. You’ll see what the file holds before anything is added.',
+        'Entries keep their dates, tags, photos and recordings. Places, weather, videos and PDFs stay behind. You’ll see what the file holds before anything is added.',
     },
   ],
 };

@@ -50,6 +50,13 @@ export function ImportReportStep({report}: {report: ImportReport}): ReactElement
               count: report.unchangedEntryCount,
               nouns: ['entry was already here', 'entries were already here'],
             },
+            {
+              icon: 'trash-bin',
+              count: report.deletedEntryCount,
+              nouns: ['entry is in Recently deleted', 'entries are in Recently deleted'],
+              subtitle: 'Deleting was the latest change. You can undo it there.',
+              onPress: () => router.navigate('/recently-deleted'),
+            },
           ]}
         />
         <SkippedItemList title="Didn’t come in" items={report.skippedItems} />

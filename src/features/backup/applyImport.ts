@@ -8,7 +8,7 @@ import {enqueueClipCount} from '@/features/recording/enqueueClipCount';
 import {writeStoredValue} from '@/lib/database/storedValue';
 import type {Journal} from '@/lib/journal';
 import {assertFreeSpace} from './assertFreeSpace';
-import {recordBackup} from './backupStatusRepository';
+import {recordRestoredBackup} from './backupStatusRepository';
 import {
   type AbsentMedia,
   type ExtractionContext,
@@ -77,7 +77,9 @@ function saveContent(
     if (counts.addedEntryCount + counts.updatedEntryCount > 0) {
       await writeStoredValue(db, storedInsightsResult, null);
     }
-    if (plan.backedUpAt !== null) await recordBackup(db, describeBackup(content, plan.backedUpAt));
+    if (plan.backedUpAt !== null) {
+      await recordRestoredBackup(db, describeBackup(content, plan.backedUpAt));
+    }
     return counts;
   });
 }

@@ -2,7 +2,12 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {ImageManipulator} from 'expo-image-manipulator';
 import {describeDocument, readJournalState, readUri} from '../../../dev/testing/backupFixtures';
 import {createDayOneEntry, createDayOneZip} from '../../../dev/testing/dayOneFixtures';
-import {chooseOption, launchSignedIn, pressControl} from '../../../dev/testing/renderApp';
+import {
+  chooseOption,
+  launchSignedIn,
+  pressControl,
+  waitForRemoval,
+} from '../../../dev/testing/renderApp';
 import {createTemporaryFile} from '../../../dev/testing/temporaryFiles';
 import {createTestEntry} from '../../../dev/testing/testJournal';
 
@@ -59,6 +64,16 @@ test('imports Day One entries as the chosen kind, and re-encodes their photos', 
   expect((await readJournalState(app.getJournal())).entries).toMatchObject([{kind: 'vision'}]);
 });
 
+test('removes the copy of the chosen file on leaving the preview', async () => {
+  const app = await launchSignedIn({initialUrl: '/import'});
+  await chooseFile(app, createTemporaryFile(createDayOneZip([createDayOneEntry()])));
+  await screen.findByText('1 entry');
+
+  await pressControl('Back');
+
+  await waitFor(async () => expect(await app.services.files.getUri('transfers')).toBeNull());
+});
+
 test('names the cause when a file is cut short', async () => {
   const app = await launchSignedIn({initialUrl: '/restore'});
 
@@ -67,13 +82,20 @@ test('names the cause when a file is cut short', async () => {
   expect(await screen.findByText('This file was cut short')).toBeVisible();
 });
 
-test('Home reminds until the user confirms that the backup is saved', async () => {
+test('Home keeps reminding after a backup that was not saved', async () => {
   await launchSignedIn({arrange: addTenEntries});
   await pressControl('Back up');
   await pressControl('Not yet');
-  await screen.findByText('10 entries aren’t in a backup yet.');
 
+  expect(screen.queryByText('Is your backup saved?')).toBeNull();
+  expect(screen.getByText('10 entries aren’t in a backup yet.')).toBeVisible();
+});
+
+test('Home stops reminding once the user confirms that the backup is saved', async () => {
+  await launchSignedIn({arrange: addTenEntries});
+  await pressControl('Back up');
+  await pressControl('Choose where to save it');
   await pressControl('Yes, it’s saved');
 
-  await waitFor(() => expect(screen.queryByText('Keep your journal safe')).toBeNull());
+  await waitForRemoval('Keep your journal safe');
 });

@@ -35,8 +35,13 @@ export function getBackupStatus(journal: Journal): Promise<BackupStatus> {
   });
 }
 
+/** Replaces even a later date, which a wrong clock may have written. */
+export function recordNewBackup(journal: Journal, backup: LastBackup): Promise<void> {
+  return journal.database.write((db) => writeStoredValue(db, storedLastBackup, backup));
+}
+
 /** Keeps the later of `backup` and the one already recorded. */
-export async function recordBackup(db: Queries, backup: LastBackup): Promise<void> {
+export async function recordRestoredBackup(db: Queries, backup: LastBackup): Promise<void> {
   const lastBackup = await readStoredValue(db, storedLastBackup);
   if (lastBackup && lastBackup.backedUpAt >= backup.backedUpAt) return;
   await writeStoredValue(db, storedLastBackup, backup);

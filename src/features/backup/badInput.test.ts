@@ -67,7 +67,7 @@ test.each([
   ['another app’s JSON', 'foreignFile', () => '{"notes": []}'],
   ['a ZIP of other files', 'foreignFile', () => createZip({'letter.txt': 'Hello'})],
   ['a ZIP of no files', 'foreignFile', () => createZip({})],
-  ['a JPEG', 'notUtf8', () => Buffer.from([0xff, 0xd8, 0xff, 0xe0])],
+  ['a JPEG', 'foreignFile', () => Buffer.from([0xff, 0xd8, 0xff, 0xe0])],
   ['UTF-16 JSON', 'notUtf8', () => Buffer.from(`\uFEFF${jsonText}`, 'utf16le')],
   ['a truncated ZIP', 'truncatedArchive', () => backupBytes.subarray(0, -30)],
   ['truncated JSON', 'damagedJson', () => jsonText.slice(0, -30)],
@@ -181,4 +181,13 @@ test('a full disk fails the restore instead of skipping a photo', async () => {
   await expect(importBytes(journal, backupBytes)).rejects.toThrow('ENOSPC');
 
   expect(await readJournalState(journal)).toEqual(emptyState);
+});
+
+test('an entry that the file repeats comes in once', async () => {
+  const report = await importBytes(
+    journal,
+    editJson(({entries}) => entries.push(entries[0])),
+  );
+
+  expect(report.addedEntryCount).toBe(2);
 });

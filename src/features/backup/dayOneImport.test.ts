@@ -2,6 +2,7 @@ import {entryContentSchema} from '@hitherto/domain/entries/entryFields';
 import {listCollections} from '@/features/collections/collectionRepository';
 import {deleteEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry, saveEntry} from '@/features/entries/entryRepository';
+import {searchEntries} from '@/features/search/searchRepository';
 import {
   createBackupBytes,
   importBytes,
@@ -240,4 +241,14 @@ test('an imported journal survives backup and restore', async () => {
   await importBytes(restored, await createBackupBytes(journal));
 
   expect(await readJournalState(restored)).toEqual(await readJournalState(journal));
+});
+
+test('makes every entry of a large import searchable', async () => {
+  await importEntries(
+    Array.from({length: 250}, (_value, index) => ({uuid: `${index}`, text: `word${index}x`})),
+  );
+
+  for (const index of [0, 99, 100, 249]) {
+    expect(await searchEntries(journal, `word${index}x`)).toMatchObject([{id: `dayone-${index}`}]);
+  }
 });

@@ -219,6 +219,13 @@ describe('merge', () => {
     expect(entry).toMatchObject({deletedAt: expect.any(Number)});
   });
 
+  test('reports an entry that stays in Recently deleted', async () => {
+    const [phone, otherPhone] = await createTwoPhones();
+    await deleteEntry(phone, ENTRY_ID);
+
+    expect(await restoreInto(phone, otherPhone)).toMatchObject({deletedEntryCount: 1});
+  });
+
   test('brings back a deleted collection with its entries', async () => {
     const journal = await createTestJournal();
     const collectionId = await createCollection(journal, 'Family');

@@ -36,7 +36,7 @@ const FAILURE_TEXTS: Record<TransferFailureReason, FailureText> = {
     title: 'This isn’t a journal file',
     message: 'Choose a Hitherto backup or export, or a Day One export in JSON format.',
   },
-  notUtf8: {title: 'This isn’t a ZIP file or UTF-8 text', message: TRY_ORIGINAL},
+  notUtf8: {title: 'This file’s text isn’t saved as UTF-8', message: TRY_ORIGINAL},
   truncatedArchive: {title: 'This file was cut short', message: `Its end is missing. ${TRY_AGAIN}`},
   damagedArchive: {title: 'This ZIP file is damaged', message: TRY_AGAIN},
   damagedJson: {title: 'This file is incomplete or damaged', message: TRY_AGAIN},

@@ -4,7 +4,7 @@ import {useServices} from '@/context/services';
 import {showToast} from '@/context/toast';
 import {type Action, useAction} from '@/context/useAction';
 import {playSuccessHaptic} from '@/lib/device/haptics';
-import {recordBackup} from './backupStatusRepository';
+import {recordNewBackup} from './backupStatusRepository';
 import {type Backup, createBackup} from './createBackup';
 import {getFailureText} from './transferText';
 import {type Transfer, useTransfer} from './useTransfer';
@@ -45,7 +45,7 @@ export function useCreateBackup(): BackupAction {
   const shareAgain = useAction(() => shareBackup(unconfirmedBackup), showTransferFailure);
   const confirm = useAction(async () => {
     if (!unconfirmedBackup) return;
-    await journal.database.write((db) => recordBackup(db, unconfirmedBackup.summary));
+    await recordNewBackup(journal, unconfirmedBackup.summary);
     setUnconfirmedBackup(null);
     playSuccessHaptic();
     showToast({message: 'Your journal is backed up', tone: 'success'});

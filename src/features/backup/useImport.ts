@@ -1,5 +1,5 @@
 import type {ImportPlan} from '@hitherto/domain/backup/importPlan';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useJournal} from '@/context/journal';
 import {useServices} from '@/context/services';
 import {type Action, useAction} from '@/context/useAction';
@@ -29,6 +29,12 @@ export function useImport(): ImportFlow {
   const {documents} = useServices();
   const transfer = useTransfer();
   const [state, setState] = useState<ImportState>({step: 'instructions'});
+  const [hasStagedFile, setHasStagedFile] = useState(false);
+
+  // The staged copy is as large as the archive, and holds its unencrypted text.
+  useEffect(() => {
+    if (hasStagedFile) return () => discardTemporaryFiles(journal.files);
+  }, [hasStagedFile, journal]);
 
   function showFailure(error: unknown): void {
     setState({step: 'failure', failure: getFailureText(error)});
@@ -39,6 +45,7 @@ export function useImport(): ImportFlow {
     if (!document) return;
     // Staging replaces the file that an earlier preview points into.
     setState({step: 'instructions'});
+    setHasStagedFile(true);
     const preview = await transfer.run((monitor) => previewImport(journal, document, monitor));
     if (preview) setState({step: 'preview', preview});
   }, showFailure);
@@ -50,7 +57,6 @@ export function useImport(): ImportFlow {
     if (!report) return;
     setState({step: 'report', report});
     playSuccessHaptic();
-    discardTemporaryFiles(journal.files);
   }, showFailure);
 
   return {state, transfer, chooseFile, apply};

@@ -6,6 +6,7 @@ import {
   mergeByField,
   stampFields,
 } from '@hitherto/domain/sync/fieldTimestamps';
+import type {Queries} from '@/lib/database/database';
 import {readStoredValue, type StoredValue, writeStoredValue} from '@/lib/database/storedValue';
 import type {Journal} from '@/lib/journal';
 import {replaceSyncItems} from '@/lib/sync/syncQueue';
@@ -32,6 +33,11 @@ export const storedServerAccount: StoredValue<ServerAccount | null> = {
   defaultValue: null,
 };
 
+export async function storeAndEnqueueProfile(db: Queries, profile: Profile): Promise<void> {
+  await writeStoredValue(db, storedProfile, profile);
+  await replaceSyncItems(db, {orderingKey: 'profile', type: PROFILE_SYNC_TYPE, payload: {}});
+}
+
 /** The first call needs every field; later calls stamp and queue only what differs. */
 export function saveProfile(journal: Journal, changes: Partial<ProfileFields>): Promise<void> {
   const now = journal.clock.getTime();
@@ -41,12 +47,11 @@ export function saveProfile(journal: Journal, changes: Partial<ProfileFields>): 
     const changedFields = profile ? getChangedFields(profile, fields) : fields;
     if (Object.keys(changedFields).length === 0) return;
 
-    await writeStoredValue(db, storedProfile, {
+    await storeAndEnqueueProfile(db, {
       ...fields,
       createdAt: profile?.createdAt ?? now,
       fieldUpdatedAt: stampFields(profile?.fieldUpdatedAt ?? {}, changedFields, now),
     });
-    await replaceSyncItems(db, {orderingKey: 'profile', type: PROFILE_SYNC_TYPE, payload: {}});
   });
 }
 

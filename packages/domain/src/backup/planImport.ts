@@ -11,12 +11,23 @@ import {assertAtMost, TransferError} from './transferError';
 import {isZipFile, readZipDirectory} from './zipDirectory';
 import {readZipEntry} from './zipReader';
 
+const OPENING_BYTE_COUNT = 8;
+
 interface FileContents {
   documents: {name: string; json: unknown}[];
   findMediaFile: FindMediaFile | null;
 }
 
+/** Keeps a photo or a video from being refused for its encoding or its size. */
+async function assertJsonObjectOpening(source: ByteSource): Promise<void> {
+  const opening = new TextDecoder().decode(await source.read(0, OPENING_BYTE_COUNT));
+  if (opening.trim() !== '' && !opening.includes('{')) {
+    throw new TransferError('foreignFile', `first ${OPENING_BYTE_COUNT} bytes open no JSON object`);
+  }
+}
+
 async function readJsonFile(source: ByteSource, monitor: TaskMonitor): Promise<FileContents> {
+  await assertJsonObjectOpening(source);
   assertAtMost(source.byteCount, MAX_JSON_BYTE_COUNT, 'jsonTooLarge');
   monitor.startStage('reading', source.byteCount);
   const json = await readJson((consume) => readChunks(source, consume), monitor);

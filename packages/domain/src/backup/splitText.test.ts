@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {splitText} from './splitText';
+import {shortenText, splitText} from './splitText';
 
 test('prefers the end of a paragraph to the end of a word', () => {
   expect(splitText('one two three\n\nfour five six', 22)).toEqual([
@@ -22,4 +22,8 @@ test('keeps every character of any text, in well-formed pieces within the limit'
     }),
     {seed: 20270110},
   );
+});
+
+test('puts no ellipsis after a period', () => {
+  expect(shortenText('The water rose. Then it fell.', 18)).toBe('The water rose…');
 });

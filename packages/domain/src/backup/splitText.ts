@@ -24,5 +24,5 @@ export function splitText(text: string, maxLength: number): string[] {
 
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, findSplitIndex(text, maxLength - 1))}…`;
+  return `${text.slice(0, findSplitIndex(text, maxLength - 1)).replace(/[.,;:]$/, '')}…`;
 }
