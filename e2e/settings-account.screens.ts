@@ -1,4 +1,6 @@
+import {adminFirestore} from '../dev/admin';
 import {
+  fillField,
   chooseOption,
   getButton,
   getText,
@@ -18,6 +20,7 @@ const SUBPAGES = {
 test('settings, account deletion and the lock', async ({page}) => {
   await signInAsNewAccount(page, {displayName: 'Mary-Elizabeth Featherstonehaugh-Okonkwo'});
   await openTab(page, 'Settings');
+  await expect(getText(page, 'Synced')).toBeVisible();
   await captureScreen(page, 'settings');
   for (const [label, name] of Object.entries(SUBPAGES)) {
     await pressButton(page, label);
@@ -43,4 +46,30 @@ test('settings, account deletion and the lock', async ({page}) => {
   await page.reload();
   await expect(getText(page, 'Your journal is locked')).toBeVisible();
   await captureScreen(page, 'lock');
+});
+
+test('sync states and signing in again', async ({page, context, consoleProblems}) => {
+  const {uid} = await signInAsNewAccount(page);
+  await openTab(page, 'Settings');
+  await context.setOffline(true);
+  await pressButton(page, 'Ruth');
+  await fillField(page, 'Your name', 'Naomi');
+  await captureScreen(page, 'settings-name');
+  await pressButton(page, 'Save name');
+  await expect(getText(page, '1 change waiting to sync')).toBeVisible();
+  await captureScreen(page, 'settings-sync-offline');
+
+  // The rules refuse every write of a uid that has this marker.
+  await adminFirestore.doc(`deletedUsers/${uid}`).set({});
+  await context.setOffline(false);
+  await expect(getText(page, '1 change didn’t sync')).toBeVisible();
+  expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('permission-denied')]);
+  await captureScreen(page, 'settings-sync-failed');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out');
+  await adminFirestore.doc(`deletedUsers/${uid}`).delete();
+
+  await page.goto('/sign-in-again');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-again');
 });

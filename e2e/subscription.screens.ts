@@ -1,3 +1,4 @@
+import type {Route} from '@playwright/test';
 import {getFakeStoreUrl} from '../dev/functions/fakeStoreClients';
 import {createFakeStoreClient} from '../dev/store/fakeStoreClient';
 import {getButton, getText, openTab, pressButton, signInAsNewAccount} from './support/actions';
@@ -14,6 +15,12 @@ test('paywall', async ({page, context}) => {
 
   await page.goto('/paywall?feature=insights');
   await captureAfter('Start 14-day trial', 'paywall');
+  await pressButton(page, 'Terms');
+  await captureAfter('Your journal is yours', 'paywall-terms');
+  await pressButton(page, 'Close sheet');
+  await store.updateSettings({checkoutOutcome: 'cancelled'});
+  await pressButton(page, 'Start 14-day trial');
+  await captureAfter('Purchase canceled', 'paywall-cancelled');
   await store.updateSettings({checkoutOutcome: 'failed'});
   await pressButton(page, 'Start 14-day trial');
   await captureAfter('The purchase didn’t go through', 'paywall-failed');
@@ -33,4 +40,21 @@ test('paywall', async ({page, context}) => {
   await openTab(page, 'Settings');
   await expect(getButton(page, 'Premium trial')).toBeVisible();
   await captureScreen(page, 'settings-trial');
+});
+
+test('paywall after a lapse', async ({page}) => {
+  const {uid} = await signInAsNewAccount(page, {premiumState: 'lapsed'});
+  const store = createFakeStoreClient(getFakeStoreUrl(), async () => uid);
+  await store.updateSettings({checkoutOutcome: 'pending'});
+  const offersRoute = new Promise<Route>((resolve) => page.route('**/offers', resolve, {times: 1}));
+
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Premium has ended');
+  await captureScreen(page, 'paywall-loading');
+  await (await offersRoute).continue();
+  await expect(getButton(page, 'Subscribe')).toBeVisible();
+  await captureScreen(page, 'paywall-lapsed');
+  await pressButton(page, 'Subscribe');
+  await expect(getText(page, 'Your payment is pending')).toBeVisible();
+  await captureScreen(page, 'paywall-pending');
 });

@@ -11,7 +11,12 @@ export function createFakeGoogleSignIn(): FakeGoogleSignIn {
     // The Auth emulator accepts unsigned JSON claims as a Google ID token.
     requestIdToken: async () =>
       currentEmail &&
-      JSON.stringify({sub: currentEmail, email: currentEmail, email_verified: true}),
+      JSON.stringify({
+        sub: currentEmail,
+        name: 'Hannah Lee',
+        email: currentEmail,
+        email_verified: true,
+      }),
     setEmail(email) {
       currentEmail = email;
     },

@@ -3,22 +3,22 @@ import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
-import {IconButton} from '@/components/ui/IconButton';
 import {Column} from '@/components/ui/Layout';
 import {Notice, OfflineNotice} from '@/components/ui/Notice';
 import {FormTextField} from '@/components/ui/TextField';
 import {useServices} from '@/context/services';
-import {useSession} from '@/context/session';
+import {useAndroidBack} from '@/lib/device/useAndroidBack';
+import type {Account} from '@/lib/journal';
 import {
   type AuthMode,
   CREDENTIAL_SCHEMAS,
   type Credentials,
-  MIN_PASSWORD_LENGTH,
   registerAccount,
   requestPasswordReset,
   signInWithGoogle,
   signInWithPassword,
 } from './authService';
+import {PasswordField} from './PasswordField';
 import {useAuthAttempt} from './useAuthAttempt';
 
 const MODE_TEXTS = {
@@ -27,20 +27,38 @@ const MODE_TEXTS = {
   resetPassword: {title: 'Reset your password', submitLabel: 'Send reset link'},
 };
 
+const MODE_LINK_LABELS: Record<AuthMode, string> = {
+  signIn: 'Back to sign in',
+  createAccount: 'Create an account',
+  resetPassword: 'Forgot password?',
+};
+
 interface AuthFormProps {
-  mode: AuthMode;
+  /** The modes that Sign-in links to. Every other mode links back to Sign-in. */
+  otherModes: AuthMode[];
   initialEmail: string;
+  /** A rejection is shown in the form. */
+  onAuthenticated: (account: Account) => Promise<void>;
+}
+
+interface ModeFormProps extends AuthFormProps {
+  mode: AuthMode;
   onModeChange: (mode: AuthMode, email: string) => void;
 }
 
-export function AuthForm({mode, initialEmail, onModeChange}: AuthFormProps): ReactElement {
+function ModeForm({
+  mode,
+  otherModes,
+  initialEmail,
+  onModeChange,
+  onAuthenticated,
+}: ModeFormProps): ReactElement {
   const {
     firebase: {auth},
     googleSignIn,
   } = useServices();
-  const session = useSession();
   const {run, isRunning, failure} = useAuthAttempt();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [wasGoogleAttempt, setWasGoogleAttempt] = useState(false);
   const [isResetSent, setIsResetSent] = useState(false);
   const {control, handleSubmit, getValues, setFocus} = useForm<Credentials>({
     resolver: zodResolver(CREDENTIAL_SCHEMAS[mode]),
@@ -53,13 +71,24 @@ export function AuthForm({mode, initialEmail, onModeChange}: AuthFormProps): Rea
       setIsResetSent(true);
     } else {
       const authenticate = mode === 'signIn' ? signInWithPassword : registerAccount;
-      await session.start(await authenticate(auth, credentials));
+      await onAuthenticated(await authenticate(auth, credentials));
     }
   }
 
-  const submitForm = handleSubmit((credentials) => run(() => sendCredentials(credentials)));
-  const changeMode = (nextMode: AuthMode): void => onModeChange(nextMode, getValues('email'));
+  const submitForm = handleSubmit((credentials) => {
+    setWasGoogleAttempt(false);
+    setIsResetSent(false);
+    return run(() => sendCredentials(credentials));
+  });
+
+  function continueWithGoogle(): void {
+    if (!googleSignIn) return;
+    setWasGoogleAttempt(true);
+    void run(async () => onAuthenticated(await signInWithGoogle(auth, googleSignIn)));
+  }
+
   const hasPassword = mode !== 'resetPassword';
+  const linkedModes: AuthMode[] = mode === 'signIn' ? otherModes : ['signIn'];
 
   return (
     <Column>
@@ -78,30 +107,17 @@ export function AuthForm({mode, initialEmail, onModeChange}: AuthFormProps): Rea
         onSubmitEditing={() => (hasPassword ? setFocus('password') : submitForm())}
       />
       {hasPassword && (
-        <FormTextField
+        <PasswordField
           control={control}
-          name="password"
-          label="Password"
-          placeholder={
-            mode === 'createAccount' ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined
-          }
-          secureTextEntry={!isPasswordVisible}
-          autoComplete={mode === 'createAccount' ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
-          trailing={
-            <IconButton
-              label={isPasswordVisible ? 'Hide password' : 'Show password'}
-              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
+          isNewPassword={mode === 'createAccount'}
+          onSubmit={submitForm}
         />
       )}
       {failure?.reason === 'offline' && (
-        <OfflineNotice message="Connect to continue." onRetry={() => run(failure.task)} />
+        <OfflineNotice
+          message="Connect to continue."
+          onRetry={wasGoogleAttempt ? continueWithGoogle : submitForm}
+        />
       )}
       {failure?.reason === 'refused' && (
         <Notice icon="alert-circle" color="error" title={failure.message} />
@@ -121,32 +137,35 @@ export function AuthForm({mode, initialEmail, onModeChange}: AuthFormProps): Rea
           icon="logo-google"
           variant="neutral"
           isDisabled={isRunning}
-          onPress={() => run(async () => session.start(await signInWithGoogle(auth, googleSignIn)))}
+          onPress={continueWithGoogle}
         />
       )}
-      {mode === 'signIn' ? (
-        <Column gap="none">
+      <Column gap="none">
+        {linkedModes.map((linkedMode) => (
           <Button
-            label="Create an account"
+            key={linkedMode}
+            label={MODE_LINK_LABELS[linkedMode]}
             variant="text"
             isCompact
-            onPress={() => changeMode('createAccount')}
+            onPress={() => onModeChange(linkedMode, getValues('email'))}
           />
-          <Button
-            label="Forgot password?"
-            variant="text"
-            isCompact
-            onPress={() => changeMode('resetPassword')}
-          />
-        </Column>
-      ) : (
-        <Button
-          label="Back to sign in"
-          variant="text"
-          isCompact
-          onPress={() => changeMode('signIn')}
-        />
-      )}
+        ))}
+      </Column>
     </Column>
+  );
+}
+
+/** Changing the mode keeps the typed email, and clears the password and the errors. */
+export function AuthForm({initialEmail, ...props}: AuthFormProps): ReactElement {
+  const [{mode, email}, setForm] = useState({mode: 'signIn' as AuthMode, email: initialEmail});
+  useAndroidBack(mode !== 'signIn', () => setForm({mode: 'signIn', email}));
+  return (
+    <ModeForm
+      {...props}
+      key={mode}
+      mode={mode}
+      initialEmail={email}
+      onModeChange={(nextMode, typedEmail) => setForm({mode: nextMode, email: typedEmail})}
+    />
   );
 }

@@ -11,12 +11,14 @@ import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {InfoCard} from '@/components/ui/InfoCard';
-import {Row} from '@/components/ui/Layout';
+import {Column, Row} from '@/components/ui/Layout';
 import {OptionList} from '@/components/ui/OptionSheet';
 import {Screen, ScreenFooter, ScreenScrollView} from '@/components/ui/Screen';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {FormTextField} from '@/components/ui/TextField';
 import {useJournal} from '@/context/journal';
+import {useServices} from '@/context/services';
+import {useSession} from '@/context/session';
 import {useTheme} from '@/context/theme';
 import {useAction} from '@/context/useAction';
 import {DisclaimerCard} from '@/features/profile/DisclaimerCard';
@@ -50,10 +52,12 @@ function StepBars({stepIndex}: {stepIndex: number}): ReactElement {
 
 export function OnboardingScreen(): ReactElement {
   const journal = useJournal();
+  const googleName = useServices().firebase.auth.currentUser?.displayName;
+  const signOut = useAction(useSession().end);
   const [stepIndex, setStepIndex] = useState(0);
   const {control, handleSubmit} = useForm<ProfileFields>({
     resolver: zodResolver(profileFieldsSchema),
-    defaultValues: {displayName: '', reminderFrequency: 'weekly'},
+    defaultValues: {displayName: googleName ?? '', reminderFrequency: 'weekly'},
   });
   const finish = useAction((fields: ProfileFields) => saveProfile(journal, fields));
 
@@ -89,6 +93,12 @@ export function OnboardingScreen(): ReactElement {
               returnKeyType="next"
               onSubmitEditing={() => goForward()}
             />
+            <Column gap="none">
+              <AppText variant="detail" color="textSecondary" isCentered>
+                Signed in as {journal.email}
+              </AppText>
+              <Button label="Use another account" variant="text" isCompact onPress={signOut.run} />
+            </Column>
           </>
         )}
         {stepIndex === 1 && (

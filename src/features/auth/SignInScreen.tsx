@@ -1,5 +1,5 @@
 import {StatusBar} from 'expo-status-bar';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,10 +9,10 @@ import {Card} from '@/components/ui/Card';
 import {HeaderGradient} from '@/components/ui/HeaderGradient';
 import {Column} from '@/components/ui/Layout';
 import {useServices} from '@/context/services';
-import {useAndroidBack} from '@/lib/device/useAndroidBack';
+import {useSession} from '@/context/session';
+import {LegalLinks} from '@/features/settings/legal/LegalLinks';
 import {contentColumn, radii, spacing} from '@/styles/tokens';
 import {AuthForm} from './AuthForm';
-import type {AuthMode} from './authService';
 
 // Keeps the submit button visible under the focused field.
 const KEYBOARD_OFFSET = 96;
@@ -20,8 +20,7 @@ const KEYBOARD_OFFSET = 96;
 export function SignInScreen(): ReactElement {
   const {FooterExtension} = useServices();
   const insets = useSafeAreaInsets();
-  const [{mode, email}, setForm] = useState({mode: 'signIn' as AuthMode, email: ''});
-  useAndroidBack(mode !== 'signIn', () => setForm({mode: 'signIn', email}));
+  const session = useSession();
 
   return (
     <HeaderGradient style={[styles.screen, {paddingTop: insets.top}]}>
@@ -36,23 +35,28 @@ export function SignInScreen(): ReactElement {
         ]}
       >
         <Column gap="xs" style={styles.brand}>
-          <AppLogo size={80} />
+          <AppLogo size={64} />
           <AppText role="heading" variant="screenTitle" color="onHeader">
             Hitherto
           </AppText>
-          <AppText variant="quotation" color="onHeaderSecondary" isCentered>
-            Keep what God shows you, and pray it through.
+          <AppText
+            variant="quotation"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={1.3}
+            isCentered
+          >
+            {'Keep what God shows you,\nand pray it through.'}
           </AppText>
         </Column>
         <Card style={styles.card}>
           <AuthForm
-            key={mode}
-            mode={mode}
-            initialEmail={email}
-            onModeChange={(nextMode, typedEmail) => setForm({mode: nextMode, email: typedEmail})}
+            otherModes={['createAccount', 'resetPassword']}
+            initialEmail=""
+            onAuthenticated={session.start}
           />
           {FooterExtension && <FooterExtension />}
         </Card>
+        <LegalLinks message="By continuing, you agree to our terms and privacy policy." />
       </KeyboardAwareScrollView>
     </HeaderGradient>
   );

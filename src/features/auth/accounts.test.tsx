@@ -56,23 +56,37 @@ test('shows an inline error for a wrong password', async () => {
   expect(await screen.findByText(/email and password don’t match/)).toBeVisible();
 });
 
-test('offers a retry that signs in after being offline', async () => {
+test('retries with the fields as corrected after being offline', async () => {
   const {email} = await createTestAccount();
   const {services} = launchApp();
   await act(() => services.connectivity.setIsOffline(true));
-  await submitSignIn(email);
+  await submitSignIn(`typo${email}`);
   await screen.findByText("You're offline");
 
+  await fillField('Email', email);
   await act(() => services.connectivity.setIsOffline(false));
   await pressControl('Retry');
 
   expect(await screen.findByText('Welcome, Ruth')).toBeVisible();
 });
 
-test('sends a new Google user to onboarding', async () => {
+test('starts a new Google user’s onboarding with their name', async () => {
   launchApp().services.googleSignIn.setEmail(`${randomUUID()}@example.com`);
   await pressControl('Continue with Google');
-  expect(await screen.findByText('What should we call you?')).toBeVisible();
+  expect(await screen.findByDisplayValue('Hannah Lee')).toBeVisible();
+});
+
+test('returns from onboarding to Sign-in for another account', async () => {
+  launchApp().services.googleSignIn.setEmail(`${randomUUID()}@example.com`);
+  await pressControl('Continue with Google');
+  await pressControl('Use another account');
+  expect(await screen.findByLabelText('Password')).toBeVisible();
+});
+
+test('shows the terms before an account exists', async () => {
+  launchApp();
+  await pressControl('Terms');
+  expect(await screen.findByText('Your journal is yours')).toBeVisible();
 });
 
 test('stays on Sign-in when the Google prompt is refused', async () => {
@@ -98,6 +112,29 @@ test('opens the journal offline when Firebase Auth has lost its user', async () 
   launchApp(services);
 
   expect(await screen.findByText('The river')).toBeVisible();
+});
+
+describe('after Firebase Auth has lost its user', () => {
+  async function openSignInAgain() {
+    const app = await launchSignedIn({initialUrl: '/settings'});
+    await screen.findByText('Synced');
+    await act(() => signOut(app.services.firebase.auth));
+    await pressControl('Sign in again to sync');
+    return app;
+  }
+
+  test('signs in again without closing the journal', async () => {
+    const {account} = await openSignInAgain();
+    await submitSignIn(account.email);
+    expect(await screen.findByText('Synced')).toBeVisible();
+  });
+
+  test('refuses another account', async () => {
+    const {services} = await openSignInAgain();
+    await submitSignIn((await createTestAccount()).email);
+    await screen.findByText(/a different account/);
+    expect(services.firebase.auth.currentUser).toBeNull();
+  });
 });
 
 test('shows a second account none of the first one’s entries or drafts', async () => {

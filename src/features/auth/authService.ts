@@ -6,6 +6,7 @@ import {
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
+  signOut,
   type UserCredential,
 } from 'firebase/auth';
 import {z} from 'zod';
@@ -40,6 +41,8 @@ export const CREDENTIAL_SCHEMAS: Record<AuthMode, z.ZodType<Credentials, Credent
 
 export class GooglePromptRefusedError extends Error {}
 
+class AccountMismatchError extends Error {}
+
 function getAccount({user}: UserCredential): Account {
   return {uid: user.uid, email: user.email ?? ''};
 }
@@ -64,6 +67,17 @@ export async function signInWithGoogle(auth: Auth, googleSignIn: GoogleSignIn): 
   return getAccount(await signInWithCredential(auth, GoogleAuthProvider.credential(idToken)));
 }
 
+/** Signs Firebase Auth out again, and rejects, when `account` is not the one of `expectedUid`. */
+export async function requireAccount(
+  auth: Auth,
+  account: Account,
+  expectedUid: string,
+): Promise<void> {
+  if (account.uid === expectedUid) return;
+  await signOut(auth);
+  throw new AccountMismatchError(`uid ${account.uid} differs from expectedUid ${expectedUid}`);
+}
+
 /** Succeeds for an unknown address too, so that the screen reveals no account. */
 export async function requestPasswordReset(auth: Auth, email: string): Promise<void> {
   try {
@@ -83,6 +97,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   'auth/email-already-in-use': 'This email already has an account. Sign in instead.',
   'auth/account-exists-with-different-credential':
     'This email already has an account. Sign in with your password.',
+  'auth/user-mismatch': 'That’s a different Google account. Choose the one you signed in with.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or reset your password.',
   'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
   'auth/user-disabled': 'This account has been turned off. Please contact support.',
@@ -95,6 +110,8 @@ export function isAuthNetworkError(error: unknown): boolean {
 export function getAuthErrorMessage(error: unknown): string {
   if (error instanceof GooglePromptRefusedError)
     return 'Google sign-in wasn’t finished. Try again, or use your email.';
+  if (error instanceof AccountMismatchError)
+    return 'That’s a different account. To switch accounts, sign out in Settings first.';
   return (
     (error instanceof FirebaseError && ERROR_MESSAGES[error.code]) ||
     'That didn’t work. Please try again.'

@@ -5,8 +5,7 @@ import {getAuthErrorMessage, isAuthNetworkError} from './authService';
 
 type AuthTask = () => Promise<void>;
 
-export type AuthFailure =
-  {reason: 'offline'; task: AuthTask} | {reason: 'refused'; message: string};
+type AuthFailure = {reason: 'offline'} | {reason: 'refused'; message: string};
 
 interface AuthAttempt {
   run: (task: AuthTask) => Promise<void>;
@@ -20,14 +19,14 @@ export function useAuthAttempt(): AuthAttempt {
   const [failure, setFailure] = useState<AuthFailure | null>(null);
 
   const action = useAction(async (task: AuthTask) => {
-    if (!connectivity.isOnline()) return setFailure({reason: 'offline', task});
+    if (!connectivity.isOnline()) return setFailure({reason: 'offline'});
     setFailure(null);
     try {
       await task();
     } catch (error) {
       setFailure(
         isAuthNetworkError(error)
-          ? {reason: 'offline', task}
+          ? {reason: 'offline'}
           : {reason: 'refused', message: getAuthErrorMessage(error)},
       );
     }

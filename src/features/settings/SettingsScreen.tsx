@@ -15,7 +15,7 @@ import {SubscriptionSettings} from '@/features/subscription/SubscriptionSettings
 import {AppearanceRow} from './AppearanceRow';
 import {DisplayNameRow} from './DisplayNameRow';
 import {SignOutRow} from './SignOutRow';
-import {SUPPORT_EMAIL, SupportRow} from './SupportRow';
+import {SupportRow} from './SupportRow';
 import {SyncStatusRows} from './SyncStatusRows';
 
 function AccountSettings(): ReactElement {
@@ -55,7 +55,7 @@ function AboutSettings(): ReactElement {
         title="About Hitherto"
         onPress={() => router.navigate('/about')}
       />
-      {SUPPORT_EMAIL ? <SupportRow email={SUPPORT_EMAIL} /> : null}
+      <SupportRow />
     </ListGroup>
   );
 }

@@ -1,9 +1,24 @@
 import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
+import {AppText} from '@/components/ui/AppText';
 import {Dialog} from '@/components/ui/Dialog';
 import {ListRow} from '@/components/ui/ListRow';
 import {useSession} from '@/context/session';
 import {useAction} from '@/context/useAction';
+import {formatCount} from '@/lib/formatting';
+import {useSyncStatus} from './useSyncStatus';
+
+function SignOutWarning(): ReactElement | null {
+  const {items = [], isSignInRequired} = useSyncStatus();
+  if (!isSignInRequired && items.length === 0) return null;
+  return (
+    <AppText variant="detailStrong" color="word" isCentered>
+      {isSignInRequired
+        ? 'If you may not be able to sign in again, back up your journal first.'
+        : `${formatCount(items.length, 'change')} won’t sync until then.`}
+    </AppText>
+  );
+}
 
 export function SignOutRow(): ReactElement {
   const session = useSession();
@@ -29,7 +44,9 @@ export function SignOutRow(): ReactElement {
           confirmLabel="Yes, sign out"
           onConfirm={signOut.run}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <SignOutWarning />
+        </Dialog>
       )}
     </>
   );

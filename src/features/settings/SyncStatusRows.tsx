@@ -1,32 +1,24 @@
+import {router} from 'expo-router';
 import type {ReactElement} from 'react';
-import {Button} from '@/components/ui/Button';
 import {ListRow} from '@/components/ui/ListRow';
-import {useIsAuthenticated, useJournal, useJournalQuery} from '@/context/journal';
 import {useIsOnline} from '@/context/services';
-import {useSession} from '@/context/session';
-import {useAction} from '@/context/useAction';
-import {syncHandlers} from '@/features/shell/syncHandlers';
-import {syncItems} from '@/lib/database/schema/sync';
 import {formatCount} from '@/lib/formatting';
-import {listSyncItems, retrySyncItems} from '@/lib/sync/syncQueue';
+import {FailedSyncRows} from './FailedSyncRows';
+import {useSyncStatus} from './useSyncStatus';
 
 export function SyncStatusRows(): ReactElement {
-  const {database} = useJournal();
   const isOnline = useIsOnline();
-  const isAuthenticated = useIsAuthenticated();
-  const signOut = useAction(useSession().end);
-  const retry = useAction((orderingKey: string) => retrySyncItems(database, orderingKey));
-  const {data: items} = useJournalQuery(['syncItems'], [syncItems], () => listSyncItems(database));
+  const {items, isSignInRequired} = useSyncStatus();
 
   if (!items) return <ListRow icon="sync" title="Checking sync…" />;
-  if (!isAuthenticated && isOnline) {
+  if (isSignInRequired) {
     return (
       <ListRow
         icon="key"
         color="word"
         title="Sign in again to sync"
         subtitle="Your journal is safe on this phone."
-        onPress={signOut.run}
+        onPress={() => router.navigate('/sign-in-again')}
       />
     );
   }
@@ -50,21 +42,10 @@ export function SyncStatusRows(): ReactElement {
           icon={isOnline ? 'sync' : 'cloud-offline'}
           color="word"
           title={`${formatCount(pendingCount, 'change')} waiting to sync`}
-          subtitle={isOnline ? 'Sending…' : "You're offline. They’ll go when you reconnect."}
+          subtitle={isOnline ? 'Sending…' : "You're offline. Sync resumes when you reconnect."}
         />
       )}
-      {failedItems.map(({id, type, orderingKey}) => (
-        <ListRow
-          key={id}
-          icon="alert-circle"
-          color="error"
-          title="Didn’t sync"
-          subtitle={syncHandlers.find((handler) => handler.type === type)?.description}
-          trailing={
-            <Button label="Retry" variant="text" isCompact onPress={() => retry.run(orderingKey)} />
-          }
-        />
-      ))}
+      {failedItems.length > 0 && <FailedSyncRows failedItems={failedItems} />}
     </>
   );
 }

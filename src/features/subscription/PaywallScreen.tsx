@@ -1,4 +1,4 @@
-import {router, useLocalSearchParams} from 'expo-router';
+import {useLocalSearchParams} from 'expo-router';
 import {type ReactElement, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,15 +7,16 @@ import {Button} from '@/components/ui/Button';
 import {FocusedStatusBar} from '@/components/ui/FocusedStatusBar';
 import {HeaderGradient} from '@/components/ui/HeaderGradient';
 import {IconTile} from '@/components/ui/IconTile';
-import {Column, Divider, Row} from '@/components/ui/Layout';
+import {Column, Row} from '@/components/ui/Layout';
 import {ListRow} from '@/components/ui/ListRow';
 import {Notice} from '@/components/ui/Notice';
 import {useBottomPadding} from '@/components/ui/Screen';
 import {HeaderButton} from '@/components/ui/ScreenHeader';
 import {useServices} from '@/context/services';
 import {darkTheme, ThemeContext} from '@/context/theme';
+import {LegalLinks} from '@/features/settings/legal/LegalLinks';
 import {navigateBack} from '@/lib/navigation';
-import {contentColumn, spacing} from '@/styles/tokens';
+import {contentColumn, MIN_TOUCH_SIZE, radii, spacing} from '@/styles/tokens';
 import {CheckoutPanel, ManageButton} from './CheckoutPanel';
 import {findBenefit, listBenefits, type PremiumBenefit} from './premiumBenefits';
 import {usePlanDescription} from './usePlanDescription';
@@ -36,12 +37,9 @@ function PaywallHeading({benefit}: {benefit: PremiumBenefit | undefined}): React
       <IconTile
         icon={isPremium ? 'checkmark-circle' : (benefit?.icon ?? 'star')}
         color="accent"
-        size={64}
+        size={56}
         isRound
       />
-      <AppText variant="label" color="accent">
-        Hitherto Premium
-      </AppText>
       <AppText role="heading" aria-live="polite" variant="screenTitle" color="onHeader" isCentered>
         {isPremium ? premiumTitle : (benefit?.headline ?? 'Keep more of what you receive')}
       </AppText>
@@ -60,30 +58,6 @@ function BenefitList({leadingBenefit}: {leadingBenefit: PremiumBenefit | undefin
       {listBenefits(leadingBenefit).map(({feature, icon, color, title, description}) => (
         <ListRow key={feature} icon={icon} color={color} title={title} subtitle={description} />
       ))}
-    </Column>
-  );
-}
-
-function LegalLinks(): ReactElement {
-  return (
-    <Column gap="none">
-      <AppText variant="detail" color="onHeaderSecondary" isCentered>
-        If Premium ends, your journal and teams stay.
-      </AppText>
-      <Row gap="none" isWrapping style={styles.links}>
-        <Button
-          label="Terms"
-          variant="headerText"
-          isCompact
-          onPress={() => router.navigate('/terms')}
-        />
-        <Button
-          label="Privacy"
-          variant="headerText"
-          isCompact
-          onPress={() => router.navigate('/privacy')}
-        />
-      </Row>
     </Column>
   );
 }
@@ -120,21 +94,29 @@ export function PaywallScreen(): ReactElement {
   // The gradient is dark in both themes, so the parts on it take the dark theme's colors.
   return (
     <ThemeContext value={darkTheme}>
-      <HeaderGradient style={[styles.screen, {paddingTop: insets.top + spacing.sm, paddingBottom}]}>
+      <HeaderGradient style={[styles.screen, {paddingTop: insets.top + spacing.sm}]}>
         <FocusedStatusBar style="light" />
-        <Row style={[contentColumn, styles.toolbar]}>
+        <Row gap="none" style={[contentColumn, styles.toolbar]}>
           <HeaderButton label="Close" icon="close" onPress={navigateBack} />
+          <AppText
+            variant="label"
+            color="accent"
+            maxFontSizeMultiplier={1.3}
+            isCentered
+            style={styles.toolbarTitle}
+          >
+            Hitherto Premium
+          </AppText>
         </Row>
         <ScrollView style={styles.screen} contentContainerStyle={[contentColumn, styles.content]}>
           <PaywallHeading benefit={benefit} />
           <BenefitList leadingBenefit={benefit} />
-          <LegalLinks />
+          <LegalLinks message="If Premium ends, your journal and teams stay." />
         </ScrollView>
-        <Divider />
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.footer}
-          contentContainerStyle={[contentColumn, styles.footerContent]}
+          contentContainerStyle={[contentColumn, styles.footerContent, {paddingBottom}]}
         >
           <PaywallActions />
         </ScrollView>
@@ -146,10 +128,16 @@ export function PaywallScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: {flex: 1},
   toolbar: {paddingHorizontal: spacing.sm},
-  content: {gap: spacing.md},
+  toolbarTitle: {flex: 1, marginRight: MIN_TOUCH_SIZE},
+  content: {gap: spacing.md, paddingBottom: spacing.sm},
   heading: {alignItems: 'center'},
-  links: {justifyContent: 'center'},
   // With large text the pinned actions scroll too, and leave room for the benefits.
-  footer: {flexGrow: 0, maxHeight: '62%'},
-  footerContent: {gap: spacing.sm, paddingTop: spacing.md},
+  footer: {
+    flexGrow: 0,
+    maxHeight: '62%',
+    backgroundColor: darkTheme.colors.scrim,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  footerContent: {gap: spacing.sm, paddingTop: spacing.lg},
 });

@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
-import {AppText} from '@/components/ui/AppText';
 import type {IconName} from '@/components/ui/Icon';
-import {Column} from '@/components/ui/Layout';
 import {Screen, ScreenScrollView} from '@/components/ui/Screen';
 import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {ListGroup} from '@/components/ui/Section';
 import {useServices} from '@/context/services';
-import {spacing} from '@/styles/tokens';
-import {SUPPORT_EMAIL, SupportRow} from '../SupportRow';
+import {SupportRow} from '../SupportRow';
 import type {LegalSection} from './legalSection';
+import {LegalSectionList} from './LegalSectionList';
 import licenseNotices from './licenseNotices.json';
 import {getPrivacyPolicy} from './privacyPolicy';
 import {TERMS_OF_USE} from './termsOfUse';
@@ -24,23 +22,10 @@ function LegalScreen({icon, title, sections}: LegalScreenProps): ReactElement {
     <Screen>
       <ScreenHeader navigation="back" icon={icon} title={title} />
       <ScreenScrollView>
-        {sections.map(({heading, paragraphs}) => (
-          <Column key={heading} gap="sm" style={{paddingVertical: spacing.xs}}>
-            <AppText role="heading" variant="cardTitle">
-              {heading}
-            </AppText>
-            {paragraphs.map((paragraph) => (
-              <AppText key={paragraph} color="textSecondary" selectable>
-                {paragraph}
-              </AppText>
-            ))}
-          </Column>
-        ))}
-        {SUPPORT_EMAIL ? (
-          <ListGroup title="Questions and requests">
-            <SupportRow email={SUPPORT_EMAIL} />
-          </ListGroup>
-        ) : null}
+        <LegalSectionList sections={sections} />
+        <ListGroup title="Questions and requests">
+          <SupportRow />
+        </ListGroup>
       </ScreenScrollView>
     </Screen>
   );
