@@ -6,7 +6,7 @@ const MIN_CAPITALIZED_SHARE = 0.9;
 const BOOK_ORDINALS: Record<string, string> = {1: 'First', 2: 'Second', 3: 'Third'};
 
 /** Returns the words that are nearly always capitalized when they do not start a sentence. */
-export function findNames(sentences: string[][]): string[] {
+function findNames(sentences: string[][]): string[] {
   const spellingsByWord = new Map<string, string[]>();
   for (const spelling of sentences.flatMap((sentence) => sentence.slice(1))) {
     const spellings = spellingsByWord.get(spelling.toLowerCase()) ?? [];

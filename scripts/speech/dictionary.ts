@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
 
 /** A word and its phones, such as ["amen", "EY M EH N"]. A word may have several. */
-export type Pronunciation = [word: string, phones: string];
+type Pronunciation = [word: string, phones: string];
 
 const WORDS_PER_FLITE_CALL = 200;
 /** The phones that Flite has and the acoustic model lacks. */

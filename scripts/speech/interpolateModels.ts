@@ -7,7 +7,7 @@ import {
   shortenHistory,
 } from './ngramModel';
 
-export interface WeightedModel {
+interface WeightedModel {
   model: NgramModel;
   weight: number;
 }
