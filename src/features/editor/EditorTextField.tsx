@@ -8,6 +8,7 @@ import {useTheme} from '@/context/theme';
 import {MIN_TOUCH_SIZE, type TextVariant, typography} from '@/styles/tokens';
 
 const MIN_HEIGHTS = {title: MIN_TOUCH_SIZE, body: 162};
+const MAX_FONT_SIZE_MULTIPLIERS = {title: 1.4, body: 2};
 
 interface EditorTextFieldProps {
   name: 'title' | 'body';
@@ -42,7 +43,7 @@ export function EditorTextField({
         placeholder={placeholder}
         placeholderTextColor={colors.textTertiary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[name]}
         multiline
         scrollEnabled={false}
         submitBehavior={name === 'title' ? 'blurAndSubmit' : 'newline'}

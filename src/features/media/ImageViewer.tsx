@@ -38,25 +38,27 @@ export function ImageViewer({images, initialIndex, onClose}: ImageViewerProps): 
           label={caption}
           onSwipe={moveBy}
         />
-        <Row isSpaceBetween style={styles.bar}>
-          <IconButton
-            label="Previous photo"
-            icon="chevron-back"
-            color="onHeader"
-            isDisabled={index === 0}
-            onPress={() => moveBy(-1)}
-          />
-          <AppText variant="detailStrong" color="onHeader">
-            {caption}
-          </AppText>
-          <IconButton
-            label="Next photo"
-            icon="chevron-forward"
-            color="onHeader"
-            isDisabled={index === lastIndex}
-            onPress={() => moveBy(1)}
-          />
-        </Row>
+        {images.length > 1 && (
+          <Row isSpaceBetween style={styles.bar}>
+            <IconButton
+              label="Previous photo"
+              icon="chevron-back"
+              color="onHeader"
+              isDisabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <AppText variant="detailStrong" color="onHeader">
+              {caption}
+            </AppText>
+            <IconButton
+              label="Next photo"
+              icon="chevron-forward"
+              color="onHeader"
+              isDisabled={index === lastIndex}
+              onPress={() => moveBy(1)}
+            />
+          </Row>
+        )}
       </GestureHandlerRootView>
     </Overlay>
   );
