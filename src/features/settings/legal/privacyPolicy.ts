@@ -17,7 +17,7 @@ export function getPrivacyPolicy(hasMediaStore: boolean): LegalSection[] {
     {
       heading: 'What our server keeps',
       paragraphs: [
-        'Your email address and sign-in details, your name, your reminder choice, when you joined and how many recordings you have. To apply limits, it also notes how much audio you transcribed recently and any invite codes that failed.',
+        'Your email address and sign-in details, your name, your reminder choice, when you joined, how many recordings you have, your teams and anyone you’ve blocked. To apply limits, it also notes how much audio you transcribed recently and any invite codes that failed.',
         'If you subscribe, it keeps your plan, its dates and the store’s reference to the purchase. We give the store a random identifier for your account. We never see your payment details.',
         'The server runs on Google’s Firebase, in the United States. Google processes this data for us, and logs technical details such as IP addresses.',
       ],
@@ -50,7 +50,7 @@ export function getPrivacyPolicy(hasMediaStore: boolean): LegalSection[] {
       heading: 'Your choices',
       paragraphs: [
         `You can change your name and export your journal in Settings. A deleted entry waits in Recently deleted for ${DELETED_ENTRY_RETENTION_DAYS} days, and is then erased.`,
-        'Deleting your account erases your data from our server, usually at once and always within 30 days, and erases your journal from this phone. We keep only your account’s random identifier, so that it can’t be used again.',
+        'Deleting your account erases your data from our server, usually at once and always within 30 days, and erases your journal from this phone. We keep only random identifiers: your account’s, so that it can’t be used again, and the one we gave the store, so that a subscription can be restored.',
       ],
     },
   ];
