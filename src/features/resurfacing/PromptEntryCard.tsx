@@ -59,9 +59,7 @@ export function PromptEntryCard({entry}: {entry: Entry}): ReactElement {
         <KindLabel kind={entry.kind} />
         <StatusBadge status={entry.status} />
       </Row>
-      <AppText variant="sectionTitle" maxFontSizeMultiplier={1.5}>
-        {entry.title}
-      </AppText>
+      <AppText variant="sectionTitle">{entry.title}</AppText>
       <SourceNameLine sourceName={entry.sourceName} />
       {entry.body !== '' && <AppText variant="entryBody">{entry.body}</AppText>}
       <EntryClips entryId={entry.id} />
