@@ -71,7 +71,8 @@ export function ScreenHeader({
                   role="heading"
                   variant="cardTitle"
                   color="onHeader"
-                  numberOfLines={1}
+                  numberOfLines={2}
+                  isCentered
                   maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
                 >
                   {title}
