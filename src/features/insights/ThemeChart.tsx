@@ -2,6 +2,7 @@ import {type CalendarDate, parseCalendarDate} from '@hitherto/domain/dates/calen
 import type {Theme} from '@hitherto/domain/insights/computePatterns';
 import {
   CHART_MONTH_COUNT,
+  getChartEndDate,
   getMonthStart,
   groupByMonth,
   type MonthBucket,
@@ -17,6 +18,7 @@ import {Column, Row} from '@/components/ui/Layout';
 import {ListRow} from '@/components/ui/ListRow';
 import {OptionSheet} from '@/components/ui/OptionSheet';
 import {Touchable} from '@/components/ui/Touchable';
+import {useToday} from '@/context/journal';
 import {formatEntryCount, formatMonth} from '@/lib/formatting';
 import {MIN_TOUCH_SIZE, spacing} from '@/styles/tokens';
 import {getThemeColor} from './CountBar';
@@ -64,9 +66,8 @@ export function ThemeChart({themes, entryDates}: ThemeChartProps): ReactElement 
   const theme = themes.find(({key}) => key === selection.themeKey) ?? themes[0]!;
   // A refresh, a deletion or hiding can remove the selected theme.
   const yearsBack = theme.key === selection.themeKey ? selection.yearsBack : 0;
-  // The first page ends at the theme's latest entry, so that it is never empty.
-  const latestDate = entryDates[theme.entryIndexes.at(-1)!]!;
-  const lastMonth = getMonthStart(latestDate, -CHART_MONTH_COUNT * yearsBack);
+  const endDate = getChartEndDate(entryDates[theme.entryIndexes.at(-1)!]!, useToday());
+  const lastMonth = getMonthStart(endDate, -CHART_MONTH_COUNT * yearsBack);
   const months = groupByMonth(theme.entryIndexes, entryDates, lastMonth);
   const firstMonth = months[0]!.monthStart;
   const hasEarlierEntries = entryDates[theme.entryIndexes[0]!]! < firstMonth;
@@ -107,7 +108,12 @@ export function ThemeChart({themes, entryDates}: ThemeChartProps): ReactElement 
           isDisabled={!hasEarlierEntries}
           onPress={() => setSelection({themeKey: theme.key, yearsBack: yearsBack + 1})}
         />
-        <AppText variant="captionStrong" color="textSecondary" isCentered>
+        <AppText
+          variant="captionStrong"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.5}
+        >
           {formatShortMonth(firstMonth)} – {formatShortMonth(lastMonth)}
         </AppText>
         <IconButton

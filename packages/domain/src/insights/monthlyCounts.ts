@@ -13,6 +13,12 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
   return toCalendarDate(addMonths(parseCalendarDate(`${date.slice(0, 7)}-01`), monthOffset));
 }
 
+/** The first page ends `today`, unless that would leave out the theme's latest entry. */
+export function getChartEndDate(latestEntryDate: CalendarDate, today: CalendarDate): CalendarDate {
+  const firstMonthStart = getMonthStart(today, 1 - CHART_MONTH_COUNT);
+  return latestEntryDate >= firstMonthStart && latestEntryDate <= today ? today : latestEntryDate;
+}
+
 export function filterByMonth(
   entryIndexes: number[],
   entryDates: CalendarDate[],
