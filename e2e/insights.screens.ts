@@ -37,6 +37,9 @@ test('insights', async ({page}) => {
   await expect(getText(page, 'Top themes')).toBeVisible();
   await captureScreen(page, 'insights-themes');
   await captureFrom(page, getButton(page, /month by month/), 'insights-chart');
+  await pressButton(page, /month by month/);
+  await captureScreen(page, 'insights-chart-picker');
+  await pressButton(page, 'Close sheet');
   await pressButton(page, 'Show as a list');
   await captureScreen(page, 'insights-chart-list');
   await captureFrom(page, getText(page, /^Recurring words$/), 'insights-words');
@@ -46,6 +49,32 @@ test('insights', async ({page}) => {
   await captureScreen(page, 'insights-theme');
   await pressButton(page, 'Hide this theme');
   await captureFrom(page, getText(page, /^Hidden themes$/), 'insights-footer');
+});
+
+test('insights of a small journal', async ({page}) => {
+  async function addEntries(titles: string[]): Promise<void> {
+    await openTab(page, 'Home');
+    for (const title of titles) {
+      await createEntry(page, {title});
+      await pressButton(page, 'Back');
+    }
+    await openTab(page, 'Insights');
+  }
+
+  await signInAsNewAccount(page, {premiumState: 'trial'});
+  await addEntries(['The river', 'The lamp', 'The field', 'The gate', 'The tower']);
+  await expect(getText(page, 'No themes yet')).toBeVisible();
+  await captureScreen(page, 'insights-no-themes');
+
+  await addEntries(Array(3).fill('A dream of Mephibosheth'));
+  await expect(getText(page, '3 new entries not counted yet')).toBeVisible();
+  await captureScreen(page, 'insights-uncounted');
+  await pressButton(page, 'Count now');
+  await expect(getButton(page, 'Mephibosheth, month by month')).toBeVisible();
+  await captureScreen(page, 'insights-long-theme');
+  await pressButton(page, 'Mephibosheth, 3 entries');
+  await expect(getButton(page, 'Hide this theme')).toBeVisible();
+  await captureScreen(page, 'insights-long-theme-entries');
 });
 
 test('team themes', async ({page, context}) => {

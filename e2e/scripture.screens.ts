@@ -54,6 +54,9 @@ test('scripture picker and passage', async ({page}) => {
   await page.goto('/passages/Ezek.47.9');
   await openTab(page, 'Your entries · 1');
   await captureScreen(page, 'scripture-passage-entries');
+  await page.goto('/passages/2Thess.3.16-18');
+  await expect(getText(page, 'Lord of peace')).toBeVisible();
+  await captureScreen(page, 'scripture-passage-long-name');
 
   await page.goto('/entries/new');
   await pressButton(page, 'Scripture');

@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Icon} from '@/components/ui/Icon';
-import {Column, Row} from '@/components/ui/Layout';
+import {Row} from '@/components/ui/Layout';
 import {ProgressBar} from '@/components/ui/ProgressBar';
 import {Touchable} from '@/components/ui/Touchable';
 import {formatEntryCount} from '@/lib/formatting';
 import type {ColorName} from '@/styles/colors';
 import {MIN_TOUCH_SIZE, spacing} from '@/styles/tokens';
 
+const BAR_GAP = 6;
 const THEME_COLORS = ['vision', 'word', 'dream', 'scripture', 'needsPrayer'] as const;
 
 export function getThemeColor(themeIndex: number): ColorName {
@@ -42,19 +43,19 @@ export function CountBar({
       style={styles.row}
     >
       <Row>
-        <Column gap="none" isFlexible>
+        <Row isWrapping isSpaceBetween style={styles.titleRow}>
           <AppText variant="bodyStrong">{title}</AppText>
-          {detail && (
-            <AppText variant="caption" color="textSecondary">
-              {detail}
-            </AppText>
-          )}
-        </Column>
-        <AppText variant="captionStrong" color="textTertiary">
-          {countText}
-        </AppText>
+          <AppText variant="captionStrong" color="textTertiary">
+            {countText}
+          </AppText>
+        </Row>
         <Icon name="chevron-forward" size={16} color="textTertiary" />
       </Row>
+      {detail && (
+        <AppText variant="caption" color="textSecondary" style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
       <View aria-hidden>
         <ProgressBar label={title} fraction={entryCount / maxCount} color={color} />
       </View>
@@ -63,5 +64,7 @@ export function CountBar({
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: MIN_TOUCH_SIZE, gap: 6, paddingVertical: spacing.xs},
+  row: {minHeight: MIN_TOUCH_SIZE, gap: BAR_GAP, paddingVertical: spacing.xs},
+  titleRow: {flex: 1, rowGap: 0},
+  detail: {marginTop: -BAR_GAP},
 });

@@ -61,7 +61,7 @@ function TeamThemesReport({
       <EmptyState
         icon="sparkles"
         title={`Share ${formatMissingEntryCount(shareIds.length)} to see themes.`}
-        message="Entries shared with the whole team count. Those shared with leaders only never do."
+        message="Themes come only from entries shared with the whole team."
       >
         <ThresholdProgress entryCount={shareIds.length} />
       </EmptyState>

@@ -1,4 +1,4 @@
-import {formatChapter, formatScriptureRef} from '@hitherto/domain/scripture/formatScriptureRef';
+import {formatScriptureRef} from '@hitherto/domain/scripture/formatScriptureRef';
 import {parseScriptureRef} from '@hitherto/domain/scripture/parseScriptureRef';
 import type {Passage} from '@hitherto/domain/scripture/scriptureRef';
 import {setStringAsync} from 'expo-clipboard';
@@ -71,7 +71,7 @@ function PassageDetail({
       <View style={[contentColumn, {paddingVertical: spacing.md}]}>
         <SegmentedControl
           segments={[
-            {value: 'chapter', label: formatChapter(passage.book, passage.chapter)},
+            {value: 'chapter', label: 'Chapter'},
             {
               value: 'entries',
               label: entryCount > 0 ? `${entriesLabel} · ${entryCount}` : entriesLabel,

@@ -17,7 +17,7 @@ function SuggestionList({verses}: {verses: SuggestedVerse[]}): ReactElement {
           Passages to read and weigh
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          Found from the words in your entry. They are not an interpretation.
+          Your words match each verse or the ones near it. This is not an interpretation.
         </AppText>
       </Column>
       {verses.map((verse) => (
