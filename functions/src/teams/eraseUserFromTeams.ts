@@ -2,6 +2,7 @@ import {isTeamMember} from '@hitherto/domain/teams/team';
 import {firestore} from '../lib/firestore';
 import {deleteQueryResults} from './cleanup';
 import {deleteMembership} from './membership';
+import {createMemberTeamsQuery} from './references';
 import {findTeam} from './teamAccess';
 import {deleteTeamDocuments} from './teamLifecycle';
 
@@ -31,7 +32,7 @@ function eraseMembership(teamId: string, uid: string): Promise<void> {
  * writes `deletedUsers/{uid}` first, so that nothing new is written. After a failure, call it again.
  */
 export async function eraseUserFromTeams(uid: string): Promise<void> {
-  const teams = await firestore.collection('teams').where('memberIds', 'array-contains', uid).get();
+  const teams = await createMemberTeamsQuery(uid).get();
   for (const team of teams.docs) await eraseMembership(team.id, uid);
 
   for (const [collectionId, field] of UID_FIELDS) {

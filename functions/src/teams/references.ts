@@ -1,8 +1,12 @@
-import type {CollectionReference, DocumentReference} from 'firebase-admin/firestore';
+import type {CollectionReference, DocumentReference, Query} from 'firebase-admin/firestore';
 import {firestore} from '../lib/firestore';
 
 export function getTeamRef(teamId: string): DocumentReference {
   return firestore.doc(`teams/${teamId}`);
+}
+
+export function createMemberTeamsQuery(uid: string): Query {
+  return firestore.collection('teams').where('memberIds', 'array-contains', uid);
 }
 
 export function getInviteRef(teamId: string): DocumentReference {

@@ -11,7 +11,7 @@ import {
   deleteShareContent,
   deleteTeamContent,
 } from './cleanup';
-import {getReportsRef, getSharesRef} from './references';
+import {createMemberTeamsQuery, getReportsRef, getSharesRef} from './references';
 import {getDisplayName} from './teamAccess';
 
 // Events can repeat and arrive out of order, so every handler is idempotent. A cleanup deletes
@@ -82,9 +82,7 @@ export const syncMemberName = onDocumentUpdated(
     if (data?.before.get('displayName') === data?.after.get('displayName')) return;
 
     await firestore.runTransaction(async (transaction) => {
-      const teams = await transaction.get(
-        firestore.collection('teams').where('memberIds', 'array-contains', uid),
-      );
+      const teams = await transaction.get(createMemberTeamsQuery(uid));
       if (teams.empty) return;
       // The event may be stale, so the name comes from the profile.
       const displayName = await getDisplayName(transaction, uid);
