@@ -5,7 +5,7 @@ import {useIsAuthenticated} from '@/context/journal';
 import {useIsOnline, useServices} from '@/context/services';
 import type {Observer} from '../firestore/listeners';
 
-export type StartListener<Data> = (firestore: Firestore, observer: Observer<Data>) => Unsubscribe;
+type StartListener<Data> = (firestore: Firestore, observer: Observer<Data>) => Unsubscribe;
 
 export interface ListenerResult<Data> {
   data: Data | undefined;
