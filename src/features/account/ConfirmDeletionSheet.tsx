@@ -10,7 +10,7 @@ import {FormTextField} from '@/components/ui/TextField';
 import {useJournal} from '@/context/journal';
 import {useServices} from '@/context/services';
 import {showToast} from '@/context/toast';
-import {CREDENTIAL_SCHEMAS} from '@/features/auth/authService';
+import {CREDENTIAL_SCHEMAS, requestPasswordReset} from '@/features/auth/authService';
 import {useAuthAttempt} from '@/features/auth/useAuthAttempt';
 import {deleteServerAccount} from './accountDeletion';
 import {
@@ -53,6 +53,13 @@ export function ConfirmDeletionSheet({
     });
   }
 
+  function sendResetLink(): Promise<void> {
+    return run(async () => {
+      await requestPasswordReset(firebase.auth, journal.email);
+      showToast({message: 'A reset link is on its way to your email'});
+    });
+  }
+
   function showGooglePrompt(): Promise<void> {
     setIsGooglePromptOpen(true);
     return reauthenticateWithGoogle(user, googleSignIn).finally(() => setIsGooglePromptOpen(false));
@@ -85,15 +92,18 @@ export function ConfirmDeletionSheet({
           : `Google will ask you to sign in as ${journal.email}. This can’t be undone.`}
       </AppText>
       {hasPassword(user) && (
-        <FormTextField
-          control={control}
-          name="password"
-          label="Password"
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <>
+          <FormTextField
+            control={control}
+            name="password"
+            label="Password"
+            secureTextEntry
+            autoComplete="current-password"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <Button label="Forgot password?" variant="text" isCompact onPress={sendResetLink} />
+        </>
       )}
       {failure?.reason === 'offline' && <OfflineNotice message="Connect to delete your account." />}
       {failure?.reason === 'refused' && (

@@ -30,10 +30,12 @@ async function expectAccountDeleted(email) {
   });
 }
 
-test('refuses a wrong password', async () => {
+test('a wrong password is refused, and can be reset from the sheet', async () => {
   await launchDeletionScreen();
   await confirmWithPassword('wrong password');
-  expect(await screen.findByText(/password don’t match/)).toBeVisible();
+  await screen.findByText(/password don’t match/);
+  await pressControl('Forgot password?');
+  expect(await screen.findByText(/^A reset link is on its way/)).toBeVisible();
 });
 
 test('cancels the reminders of the deleted account', async () => {

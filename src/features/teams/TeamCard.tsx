@@ -33,11 +33,7 @@ export function TeamCard({team}: {team: Team}): ReactElement {
             {isTeamLeader(team, uid) ? `${memberCount} · Leader` : memberCount}
           </AppText>
         </Column>
-        {hasUnread ? (
-          <Badge text="New" color="needsPrayer" />
-        ) : (
-          <Icon name="chevron-forward" size={18} color="textTertiary" />
-        )}
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
       </Row>
       {latestShare && (
         <>
@@ -46,9 +42,15 @@ export function TeamCard({team}: {team: Team}): ReactElement {
             <AppText variant="detail" color="textSecondary" numberOfLines={1}>
               {getMemberName(team, latestShare.sharedBy)}: {latestShare.snapshot.title}
             </AppText>
-            <AppText variant="captionStrong" color="textTertiary" style={{flexShrink: 0}}>
-              {formatAge(latestShare.activityAt)}
-            </AppText>
+            <Row style={{flexShrink: 0}}>
+              {hasUnread ? (
+                <Badge text="New" color="needsPrayer" />
+              ) : (
+                <AppText variant="captionStrong" color="textTertiary">
+                  {formatAge(latestShare.activityAt)}
+                </AppText>
+              )}
+            </Row>
           </Row>
         </>
       )}

@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Share} from 'react-native';
-import {addNote} from '@/features/followUps/followUpRepository';
+import {addNote, changeStatus} from '@/features/followUps/followUpRepository';
 import {saveEntry} from '@/features/entries/entryRepository';
 import {media} from '@/lib/database/schema/journal';
 import {adminFirestore} from '../../../dev/admin';
@@ -134,6 +134,21 @@ test('a voice-only entry is shared with its transcript, and then a follow-up', a
   await screen.findByText('Updates');
   expect(screen.getByText('I saw a river')).toBeVisible();
   expect(screen.getByText('It rained.')).toBeVisible();
+});
+
+test('telling the team of a fulfillment does not select a later note', async () => {
+  await launchInTeam({
+    initialUrl: '/entries/entry1',
+    async arrange(journal) {
+      await createTestEntry(journal, {}, 'entry1');
+      await changeStatus(journal, 'entry1', 'fulfilled', {text: 'The well is dug.'});
+      await addNote(journal, 'entry1', {text: 'A private note.'});
+    },
+  });
+  await pressControl('Share with a team');
+  await pressControl('Share');
+  await pressControl('Tell them it’s fulfilled');
+  expect(await screen.findByRole('radio', {name: 'The well is dug.'})).toBeChecked();
 });
 
 test('after an offline restart the feed is readable, and a comment and a prayer wait', async () => {

@@ -7,8 +7,8 @@ import {getTint} from '@/styles/colors';
 
 const AVATAR_COLORS = ['vision', 'word', 'dream', 'scripture', 'needsPrayer', 'primary'] as const;
 const AVATAR_SIZE = 36;
-// With large text, `trailing` wraps below the name instead of squeezing it.
-const MIN_NAME_WIDTH = 72;
+// On a narrow phone or with large text, `trailing` wraps below the name instead of squeezing it.
+const MIN_NAME_WIDTH = 112;
 
 function Avatar({name}: {name: string}): ReactElement {
   const {colors} = useTheme();

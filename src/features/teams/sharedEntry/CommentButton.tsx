@@ -7,6 +7,7 @@ import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
 import {TextField} from '@/components/ui/TextField';
 import {useJournal, useStoredValue} from '@/context/journal';
+import {showToast} from '@/context/toast';
 import {useAction} from '@/context/useAction';
 import {useAutosave} from '@/context/useAutosave';
 import {addComment, getCommentDraftValue, saveCommentDraft} from '../storage/responseRepository';
@@ -34,6 +35,7 @@ export function CommentButton({
     flushSave();
     await addComment(journal, shareId, commentText);
     setText(null);
+    showToast({message: 'Your comment is added below'});
   });
 
   function openSheet(): void {

@@ -45,9 +45,10 @@ export function PrayerSummary({
   const ownName = queuedItems.some(({type}) => type === 'prayer.set')
     ? 'You (waiting to send)'
     : 'You';
-  const names = authorIds
-    .filter((authorId) => !blockedUserIds.includes(authorId))
-    .map((authorId) => (authorId === uid ? ownName : getMemberName(team, authorId)));
+  const otherNames = authorIds
+    .filter((authorId) => authorId !== uid && !blockedUserIds.includes(authorId))
+    .map((authorId) => getMemberName(team, authorId));
+  const names = authorIds.includes(uid) ? [ownName, ...otherNames] : otherNames;
   return (
     <ListGroup>
       <ListRow

@@ -68,13 +68,11 @@ function SharedEntryDetail({team, sharedEntry, isOffline}: SharedEntryDetailProp
         <Byline
           name={getMemberName(team, sharedBy)}
           detail={`${team.name} · ${formatAge(sharedAt)}`}
-          trailing={<StatusBadge status={snapshot.status} />}
         />
-        {audience === 'leaders' && (
-          <Row>
-            <LeadersOnlyBadge />
-          </Row>
-        )}
+        <Row isWrapping>
+          <StatusBadge status={snapshot.status} />
+          {audience === 'leaders' && <LeadersOnlyBadge />}
+        </Row>
         <SnapshotContent snapshot={snapshot}>
           <ScriptureCards scriptureRefs={snapshot.scriptureRefs} />
         </SnapshotContent>

@@ -91,7 +91,9 @@ export function ShareFollowUpSheet({
   onClose,
 }: UpdateSheetProps & {followUps: FollowUp[]}): ReactElement {
   const journal = useJournal();
-  const [selectedId, setSelectedId] = useState(followUps[0]?.id ?? '');
+  // “Tell them it’s fulfilled” opens this sheet too, and must not select a later private note.
+  const fulfillment = followUps.find((followUp) => isCurrentFulfillment(entry, followUp));
+  const [selectedId, setSelectedId] = useState((fulfillment ?? followUps[0])?.id ?? '');
   const selected = followUps.find(({id}) => id === selectedId);
   const send = useAction(async (followUp: FollowUp) => {
     await shareFollowUp(journal, share.id, entry, followUp);

@@ -54,6 +54,7 @@ function InviteCode({teamName, code, onClose}: InviteCodeProps): ReactElement {
           color="primary"
           isCentered
           selectable
+          maxFontSizeMultiplier={1.2}
           style={{letterSpacing: 3}}
         >
           {code}
