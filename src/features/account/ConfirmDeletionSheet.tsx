@@ -6,11 +6,11 @@ import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Button';
 import {Notice, OfflineNotice} from '@/components/ui/Notice';
 import {Sheet} from '@/components/ui/Sheet';
-import {FormTextField} from '@/components/ui/TextField';
 import {useJournal} from '@/context/journal';
 import {useServices} from '@/context/services';
 import {showToast} from '@/context/toast';
 import {CREDENTIAL_SCHEMAS, requestPasswordReset} from '@/features/auth/authService';
+import {PasswordField} from '@/features/auth/PasswordField';
 import {useAuthAttempt} from '@/features/auth/useAuthAttempt';
 import {deleteServerAccount} from './accountDeletion';
 import {
@@ -93,15 +93,7 @@ export function ConfirmDeletionSheet({
       </AppText>
       {hasPassword(user) && (
         <>
-          <FormTextField
-            control={control}
-            name="password"
-            label="Password"
-            secureTextEntry
-            autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <PasswordField control={control} onSubmit={confirm} />
           <Button label="Forgot password?" variant="text" isCompact onPress={sendResetLink} />
         </>
       )}

@@ -1,3 +1,4 @@
+import {router} from 'expo-router';
 import type {User} from 'firebase/auth';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
@@ -8,8 +9,6 @@ import {ScreenHeader} from '@/components/ui/ScreenHeader';
 import {ListGroup} from '@/components/ui/Section';
 import {useIsAuthenticated, useStoredValue} from '@/context/journal';
 import {useIsOnline, useServices} from '@/context/services';
-import {useSession} from '@/context/session';
-import {useAction} from '@/context/useAction';
 import {BackupOverlay} from '@/features/backup/BackupOverlay';
 import {useCreateBackup} from '@/features/backup/useCreateBackup';
 import {openStoreSubscriptions} from '@/features/subscription/openStoreSubscriptions';
@@ -64,7 +63,6 @@ function DeletionAction({onStart}: {onStart: (user: User) => void}): ReactElemen
   const user = useServices().firebase.auth.currentUser;
   const isAuthenticated = useIsAuthenticated();
   const isOnline = useIsOnline();
-  const signOut = useAction(useSession().end);
 
   if (!isAuthenticated || !user) {
     return (
@@ -72,7 +70,7 @@ function DeletionAction({onStart}: {onStart: (user: User) => void}): ReactElemen
         icon="key"
         color="word"
         title="Sign in again to delete your account"
-        action={{label: 'Sign in', onPress: signOut.run}}
+        action={{label: 'Sign in', onPress: () => router.navigate('/sign-in-again')}}
       />
     );
   }

@@ -1,6 +1,6 @@
+import {entrySnapshotSchema} from '@hitherto/domain/teams/sharedEntry';
 import {type DocumentData, type DocumentReference, Timestamp} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
-import {createTestSnapshot} from '../../../../dev/testing/testSnapshot';
 import {callAs, createPremiumUser, createTestUser} from '../../lib/testing/callableHelpers';
 import {joinTeam} from '../joinTeam';
 import {getSharesRef, getTeamRef} from '../references';
@@ -32,6 +32,15 @@ export async function createTestShare(
   audience = 'team',
 ): Promise<DocumentReference> {
   const shareRef = getSharesRef().doc(`${teamId}_${randomUUID()}`);
+  const snapshot = entrySnapshotSchema.parse({
+    title: 'A well',
+    kind: 'vision',
+    body: '',
+    scriptureRefs: [],
+    occurredAt: '2026-11-02',
+    status: 'needs_prayer',
+    tags: [],
+  });
   const now = Timestamp.now();
   const entryId = randomUUID();
   await shareRef.set({
@@ -39,7 +48,7 @@ export async function createTestShare(
     entryId,
     sharedBy,
     audience,
-    snapshot: createTestSnapshot(),
+    snapshot,
     sharedAt: now,
     activityAt: now,
   });
