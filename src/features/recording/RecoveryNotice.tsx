@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Notice} from '@/components/ui/Notice';
 import {useJournal, useStoredValue} from '@/context/journal';
 import {useAction} from '@/context/useAction';
-import {clearRecoveryResult, storedRecoveryResult} from './recorder/pendingRecordingRepository';
+import {storedRecoveryResult, storeRecoveryResult} from './recorder/pendingRecordingRepository';
 
 const NOTICES = {
   recovered: {
@@ -21,6 +21,6 @@ const NOTICES = {
 export function RecoveryNotice(): ReactElement | null {
   const journal = useJournal();
   const {data: result} = useStoredValue(storedRecoveryResult);
-  const dismiss = useAction(() => clearRecoveryResult(journal));
+  const dismiss = useAction(() => storeRecoveryResult(journal, null));
   return result ? <Notice icon="mic" {...NOTICES[result]} onDismiss={dismiss.run} /> : null;
 }

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {router} from 'expo-router';
 import {Linking} from 'react-native';
+import {readStoredValue} from '@/lib/database/storedValue';
 import {fakeAudio, resetFakeAudio} from '../../../dev/testing/mocks/expoAudio';
 import {
   changeAppState,
@@ -12,6 +13,7 @@ import {
   waitForRemoval,
 } from '../../../dev/testing/renderApp';
 import {addTestMedia, createTestEntry} from '../../../dev/testing/testJournal';
+import {storedRecoveryResult} from './recorder/pendingRecordingRepository';
 
 // The speech engine runs in e2e/voice.spec.ts.
 const mockRequestTranscript = jest.fn();
@@ -175,14 +177,28 @@ describe('recorder', () => {
   });
 
   test('the launch after a kill reports the loss and offers the draft', async () => {
-    const {services} = await launchSignedIn();
+    const {services, getJournal} = await launchSignedIn();
     await recordFortySeconds();
     await screen.findByText('Draft saved', {includeHiddenElements: true});
+    // A killed process writes nothing more.
+    jest.spyOn(getJournal().database, 'write').mockReturnValue(new Promise(() => undefined));
 
     launchApp(services);
 
     expect(await screen.findByText('Your last recording was lost')).toBeVisible();
     expect(await screen.findByText('Unsaved draft')).toBeVisible();
+  });
+
+  test('stores the loss for Home when the app is unmounted during a recording', async () => {
+    const {getJournal} = await launchSignedIn();
+    await recordFortySeconds();
+    const {database} = getJournal();
+
+    screen.unmount();
+
+    await waitFor(async () =>
+      expect(await database.read((db) => readStoredValue(db, storedRecoveryResult))).toBe('lost'),
+    );
   });
 
   test('a refused microphone links to Settings, and typing still works', async () => {

@@ -30,7 +30,9 @@ const storedPendingRecordings: StoredValue<PendingRecording[]> = {
   defaultValue: [],
 };
 
-export const storedRecoveryResult: StoredValue<'recovered' | 'lost' | null> = {
+type RecoveryResult = 'recovered' | 'lost' | null;
+
+export const storedRecoveryResult: StoredValue<RecoveryResult> = {
   key: 'recordingRecoveryResult',
   defaultValue: null,
 };
@@ -114,21 +116,20 @@ export async function recoverRecording(
   return null;
 }
 
+/** Home shows the result until it is set to null. */
+export function storeRecoveryResult(journal: Journal, result: RecoveryResult): Promise<void> {
+  return journal.database.write((db) => writeStoredValue(db, storedRecoveryResult, result));
+}
+
 export async function recoverPendingRecordings(
   journal: Journal,
   inspectFile: InspectAudioFile,
 ): Promise<void> {
-  const {database} = journal;
-  for (const recording of await database.read((db) =>
+  const recordings = await journal.database.read((db) =>
     readStoredValue(db, storedPendingRecordings),
-  )) {
+  );
+  for (const recording of recordings) {
     const clip = await recoverRecording(journal, recording, inspectFile);
-    await database.write((db) =>
-      writeStoredValue(db, storedRecoveryResult, clip ? 'recovered' : 'lost'),
-    );
+    await storeRecoveryResult(journal, clip ? 'recovered' : 'lost');
   }
-}
-
-export function clearRecoveryResult(journal: Journal): Promise<void> {
-  return journal.database.write((db) => writeStoredValue(db, storedRecoveryResult, null));
 }

@@ -5,6 +5,7 @@ import {Platform} from 'react-native';
 import {useJournal} from '@/context/journal';
 import {startBackgroundInterval} from '@/lib/device/backgroundInterval';
 import {useAppStateChange} from '@/lib/device/useAppStateChange';
+import {storeRecoveryResult} from './pendingRecordingRepository';
 import {RECORDING_OPTIONS} from './prepareRecorder';
 import {recordClip, type RecordingOutcome} from './recordClip';
 import {RecordingSession} from './RecordingSession';
@@ -30,8 +31,16 @@ export function useRecordingSession(
   const handleEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
-    void recordClip({journal, entryId, recorder, session}).then((outcome) => handleEnd(outcome));
-    return () => session.stop('interruption');
+    let isMounted = true;
+    void recordClip({journal, entryId, recorder, session}).then((outcome) => {
+      if (isMounted) handleEnd(outcome);
+      // Android can destroy the activity and keep the process, which leaves no editor to say so.
+      else if (outcome.type === 'lost') storeRecoveryResult(journal, 'lost').catch(() => undefined);
+    });
+    return () => {
+      isMounted = false;
+      session.stop('interruption');
+    };
   }, [journal, entryId, recorder, session]);
 
   // Another screen, such as one that a notification opened, would hide a running recorder.
