@@ -35,15 +35,19 @@ export function Notice({
       style={[styles.notice, {backgroundColor: getTint(colors[color])}]}
     >
       <Icon name={icon} color={color} />
-      <Column gap="none" isFlexible style={styles.text}>
-        <AppText variant="detailStrong">{title}</AppText>
-        {message && (
-          <AppText variant="detail" color="textSecondary">
-            {message}
-          </AppText>
+      <Row gap="none" isFlexible isWrapping>
+        <Column gap="none" style={styles.text}>
+          <AppText variant="detailStrong">{title}</AppText>
+          {message && (
+            <AppText variant="detail" color="textSecondary">
+              {message}
+            </AppText>
+          )}
+        </Column>
+        {action && (
+          <Button label={action.label} variant="text" isCompact onPress={action.onPress} />
         )}
-      </Column>
-      {action && <Button label={action.label} variant="text" isCompact onPress={action.onPress} />}
+      </Row>
       {onDismiss && <IconButton label={`Dismiss: ${title}`} icon="close" onPress={onDismiss} />}
     </Row>
   );
@@ -69,5 +73,6 @@ export function OfflineNotice({
 
 const styles = StyleSheet.create({
   notice: {minHeight: MIN_TOUCH_SIZE, paddingLeft: 14, borderRadius: radii.input},
-  text: {padding: spacing.md},
+  // A wide action, as under large text, wraps below the text instead of squeezing it.
+  text: {flexGrow: 1, flexBasis: '60%', padding: spacing.md},
 });
