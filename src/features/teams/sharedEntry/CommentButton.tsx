@@ -22,35 +22,38 @@ export function CommentButton({
 }): ReactElement {
   const journal = useJournal();
   const {data: draft} = useStoredValue(getCommentDraftValue(shareId));
-  const [text, setText] = useState<string | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? draft ?? '';
   const [isSubmitted, setIsSubmitted] = useState(false);
   const validationMessage = commentTextSchema.safeParse(text).error?.issues[0]?.message;
 
   const {scheduleSave, flushSave} = useAutosave((draftText: string) =>
     saveCommentDraft(journal, shareId, draftText),
   );
-  const post = useAction(async (commentText: string) => {
+  const post = useAction(async () => {
     setIsSubmitted(true);
     if (validationMessage) return;
     flushSave();
-    await addComment(journal, shareId, commentText);
-    setText(null);
+    await addComment(journal, shareId, text);
+    setTypedText('');
+    setIsOpen(false);
     showToast({message: 'Your comment is added below'});
   });
 
   function openSheet(): void {
     setIsSubmitted(false);
-    setText(draft ?? '');
+    setIsOpen(true);
   }
 
   function changeText(newText: string): void {
-    setText(newText);
+    setTypedText(newText);
     scheduleSave(newText);
   }
 
   function closeSheet(): void {
     flushSave();
-    setText(null);
+    setIsOpen(false);
   }
 
   return (
@@ -62,17 +65,11 @@ export function CommentButton({
         isFlexible
         onPress={openSheet}
       />
-      {text !== null && (
+      {isOpen && (
         <Sheet
           title="Add a comment"
           onClose={closeSheet}
-          footer={
-            <Button
-              label="Post comment"
-              isLoading={post.isRunning}
-              onPress={() => post.run(text)}
-            />
-          }
+          footer={<Button label="Post comment" isLoading={post.isRunning} onPress={post.run} />}
         >
           <TextField
             label="Your comment"
