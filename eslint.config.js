@@ -16,14 +16,26 @@ const LAYER_ZONES = [
   },
 ];
 
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const MISSING_FROM_HERMES = [
   ...['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames'].map(
     (property) => ({object: 'Intl', property}),
   ),
   {object: 'Object', property: 'groupBy'},
   {object: 'Map', property: 'groupBy'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'RegExp', property: 'escape'},
   {property: 'toSorted'},
-].map((entry) => ({...entry, message: 'Hermes does not implement this API.'}));
+].map((entry) => ({...entry, message: HERMES_MESSAGE}));
+
+// Such as `map.keys().filter(…)`.
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    ':not([object.callee.object.name="Object"])' +
+    '[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]',
+  message: HERMES_MESSAGE,
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
@@ -56,7 +68,8 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
-      'no-restricted-globals': ['error', 'crypto', 'Buffer', '__DEV__'],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
+      'no-restricted-globals': ['error', 'crypto', 'Buffer', 'Iterator', '__DEV__'],
       'no-restricted-imports': [
         'error',
         {

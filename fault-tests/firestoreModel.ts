@@ -31,6 +31,10 @@ export function createFirestoreModel(authUid: string): FirestoreModel {
   return {authUid, documents: new Map(), tombstones: new Set(), pendingWrites: [], writeLog: []};
 }
 
+function createRefusal(): FirebaseError {
+  return new FirebaseError('permission-denied', 'refused by the model');
+}
+
 function applyMutation(documents: Documents, {type, path, fields = {}}: Mutation): void {
   const current = documents.get(path);
   if (type === 'delete') documents.delete(path);
@@ -76,7 +80,7 @@ export function sendNextWrite(
 
   model.pendingWrites.splice(model.pendingWrites.indexOf(write), 1);
   if (isAccepted) write.resolve();
-  else write.reject(new FirebaseError('permission-denied', 'refused by the model'));
+  else write.reject(createRefusal());
 }
 
 /** What a listener sees: the server's documents with the user's pending writes applied. */
@@ -93,9 +97,13 @@ interface Reference {
   path: string;
 }
 
-function enqueueWrite(model: FirestoreModel, mutations: Mutation[]): Promise<void> {
+function enqueueWrite(
+  model: FirestoreModel,
+  mutations: Mutation[],
+  uid = model.authUid,
+): Promise<void> {
   return new Promise((resolve, reject) => {
-    const write = {uid: model.authUid, mutations, resolve, reject};
+    const write = {uid, mutations, resolve, reject};
     model.pendingWrites.push(write);
     model.writeLog.push(write);
   });
@@ -124,12 +132,17 @@ async function runTransaction(
   model: FirestoreModel,
   update: (transaction: object) => Promise<void>,
 ): Promise<void> {
+  const uid = model.authUid;
   const mutations: Mutation[] = [];
   await update({
-    get: async ({path}: Reference) => ({data: () => model.documents.get(path)}),
+    async get({path}: Reference) {
+      // As in firestore.rules, only its owner reads a profile.
+      if (path !== `users/${uid}`) throw createRefusal();
+      return {data: () => model.documents.get(path)};
+    },
     set: ({path}: Reference, fields: Fields) => mutations.push({type: 'set', path, fields}),
   });
-  await enqueueWrite(model, mutations);
+  await enqueueWrite(model, mutations, uid);
 }
 
 /** Stores each upload as a document, so that it meets the same faults as a Firestore write. */

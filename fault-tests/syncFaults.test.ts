@@ -16,6 +16,8 @@ const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 100);
 const TIMEOUT_PER_SEQUENCE_MS = 2_000;
 const COMMAND_WEIGHTS = {
   shareEntry: 3,
+  shareFollowUp: 2,
+  deleteNote: 2,
   deliverReply: 7,
   loseReply: 3,
   exceedTimeout: 4,

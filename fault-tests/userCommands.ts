@@ -1,6 +1,6 @@
 import {deleteEntry} from '@/features/entries/entryDeletionRepository';
 import {getEntry} from '@/features/entries/entryRepository';
-import {addNote, listFollowUps} from '@/features/followUps/followUpRepository';
+import {addNote, deleteFollowUp, listFollowUps} from '@/features/followUps/followUpRepository';
 import {getMediaPath} from '@/features/media/mediaRepository';
 import {saveProfile} from '@/features/profile/profileRepository';
 import {addComment, setHasPrayed, setIsBlocked} from '@/features/teams/storage/responseRepository';
@@ -67,6 +67,13 @@ export const USER_COMMANDS = {
   addPrivateNote: withEntry((simulation, {id}) =>
     addNote(simulation.phone.journal, id, {text: createText(simulation)}),
   ),
+  deleteNote: withEntry(async ({phone: {journal}, shares}, {id}) => {
+    const [note] = await listFollowUps(journal, id);
+    if (!note) return;
+    await deleteFollowUp(journal, note.id);
+    for (const share of shares.values())
+      share.childTexts = share.childTexts.filter((text) => text !== note.text);
+  }),
   deleteEntry: withEntry(async ({phone, entries, shares}, {id}) => {
     await deleteEntry(phone.journal, id);
     entries.delete(id);
