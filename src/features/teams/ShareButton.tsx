@@ -2,7 +2,9 @@ import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
 import {Dialog} from '@/components/ui/Dialog';
 import {HeaderButton} from '@/components/ui/ScreenHeader';
+import {Sheet} from '@/components/ui/Sheet';
 import type {Entry} from '@/lib/database/schema/journal';
+import {ListenerContent} from './components/ListenerContent';
 import {useOwnShares, useTeams} from './hooks/localQueries';
 import {ShareSheet} from './sharing/ShareSheet';
 import {getSharedTeamIds} from './storage/shareRepository';
@@ -12,8 +14,19 @@ function ShareOverlay({entry, onClose}: {entry: Entry; onClose: () => void}): Re
   const {data: ownShares} = useOwnShares(entry.id);
   if (!ownShares || teams.isPending) return null;
 
+  // On a new phone the teams are unknown until the server has answered.
+  if (!teams.data) {
+    return (
+      <Sheet title="Share with a team" onClose={onClose}>
+        <ListenerContent result={teams} offlineMessage="Your teams will load when you reconnect.">
+          {() => null}
+        </ListenerContent>
+      </Sheet>
+    );
+  }
+
   const sharedTeamIds = getSharedTeamIds(ownShares);
-  const availableTeams = teams.data?.filter(({id}) => !sharedTeamIds.includes(id)) ?? [];
+  const availableTeams = teams.data.filter(({id}) => !sharedTeamIds.includes(id));
   if (availableTeams.length > 0)
     return <ShareSheet entry={entry} teams={availableTeams} onClose={onClose} />;
 

@@ -1,5 +1,4 @@
 import {isCopyOutdated} from '@hitherto/domain/teams/entrySnapshot';
-import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Button';
 import {Column} from '@/components/ui/Layout';
@@ -8,11 +7,9 @@ import {ListGroup} from '@/components/ui/Section';
 import {useJournalQuery} from '@/context/journal';
 import {listFollowUps} from '@/features/followUps/followUpRepository';
 import {type Entry, followUps as followUpsTable} from '@/lib/database/schema/journal';
-import {formatCount} from '@/lib/formatting';
 import {spacing} from '@/styles/tokens';
 import type {MenuAction} from './components/MenuButton';
 import {useOwnShares} from './hooks/localQueries';
-import {useSharedEntry} from './hooks/serverQueries';
 import {OwnShareRow} from './sharing/OwnShareRow';
 import {ShareFollowUpSheet, UpdateCopySheet} from './sharing/ShareUpdateSheets';
 import {
@@ -21,13 +18,6 @@ import {
   isCurrentFulfillment,
   type OwnShare,
 } from './storage/shareRepository';
-
-function describeResponses({prayerCount, commentCount}: SharedEntry): string {
-  return [
-    ...(prayerCount > 0 ? [`${prayerCount} prayed`] : []),
-    ...(commentCount > 0 ? [formatCount(commentCount, 'comment')] : []),
-  ].join(' · ');
-}
 
 interface EntryShareProps {
   entry: Entry;
@@ -40,7 +30,6 @@ function EntryShare({entry, share}: EntryShareProps): ReactElement {
     [followUpsTable],
     (journal) => listFollowUps(journal, entry.id),
   );
-  const {data: sharedEntry} = useSharedEntry(share.id);
   const [openSheet, setOpenSheet] = useState<'copy' | 'followUp' | null>(null);
   const sheetProps = {entry, share, onClose: () => setOpenSheet(null)};
   const shareableFollowUps = hasQueuedItem(share, 'share.delete')
@@ -59,11 +48,7 @@ function EntryShare({entry, share}: EntryShareProps): ReactElement {
 
   return (
     <Column gap="none">
-      <OwnShareRow
-        share={share}
-        detail={sharedEntry ? describeResponses(sharedEntry) : undefined}
-        actions={[updateAction]}
-      />
+      <OwnShareRow share={share} actions={[updateAction]} />
       {isOutdated && (
         <Column style={{paddingBottom: spacing.sm}}>
           <Notice

@@ -36,6 +36,14 @@ test('a new phone learns which follow-ups a share has', async () => {
   await waitUntil(async () => (await listOwnShares(journal))[0]?.followUpIds[0] === 'followUp1');
 });
 
+test('keeps the count of comments on a share current', async () => {
+  const shareRef = await seedTestShare(teamId, client.uid);
+  startMirror();
+  await waitUntil(async () => (await listOwnShares(journal)).length === 1);
+  await shareRef.update({commentCount: 3});
+  await waitUntil(async () => (await listOwnShares(journal))[0].commentCount === 3);
+});
+
 test('a new phone learns who is blocked', async () => {
   await adminFirestore.doc(`users/${client.uid}/blockedUsers/leader`).set({userId: 'leader'});
   startMirror();

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Row} from '@/components/ui/Layout';
 import {ListRow} from '@/components/ui/ListRow';
 import {useJournal} from '@/context/journal';
+import {formatCount} from '@/lib/formatting';
 import {spacing} from '@/styles/tokens';
 import {FailedItemNotices} from '../components/FailedItemNotices';
 import {createUnshareAction} from '../components/menuActions';
@@ -23,16 +24,21 @@ function describeQueueState(share: OwnShare): string | null {
   return item.type === 'share.create' ? 'Waiting to be shared' : 'Waiting to send your update';
 }
 
+function describeResponses({prayerCount, commentCount}: OwnShare): string {
+  return [
+    ...(prayerCount > 0 ? [`${prayerCount} prayed`] : []),
+    ...(commentCount > 0 ? [formatCount(commentCount, 'comment')] : []),
+  ].join(' · ');
+}
+
 interface OwnShareRowProps {
   share: OwnShare;
   /** Defaults to the team's name. */
   title?: string;
-  /** A last line, such as the team's prayers and comments. */
-  detail?: string;
   actions?: MenuAction[];
 }
 
-export function OwnShareRow({share, title, detail, actions = []}: OwnShareRowProps): ReactElement {
+export function OwnShareRow({share, title, actions = []}: OwnShareRowProps): ReactElement {
   const journal = useJournal();
   const formatAge = useFormatAge();
   const teamName = useTeam(share.teamId)?.name ?? 'A former team';
@@ -52,7 +58,9 @@ export function OwnShareRow({share, title, detail, actions = []}: OwnShareRowPro
             icon={queueState ? 'time' : settledIcon}
             color={queueState ? 'word' : 'primary'}
             title={title ?? teamName}
-            subtitle={[title && teamName, state, detail].filter(Boolean).join('\n')}
+            subtitle={[title && teamName, state, describeResponses(share)]
+              .filter(Boolean)
+              .join('\n')}
             trailing={null}
             onPress={canOpen ? () => router.navigate(`/shared/${share.id}`) : undefined}
           />

@@ -1,3 +1,4 @@
+import {getChangedFields} from '@hitherto/domain/sync/fieldTimestamps';
 import type {SharedEntry} from '@hitherto/domain/teams/sharedEntry';
 import {and, eq, gt} from 'drizzle-orm/sql';
 import type {Queries} from '@/lib/database/database';
@@ -5,7 +6,13 @@ import {entries} from '@/lib/database/schema/journal';
 import {type Share, shares} from '@/lib/database/schema/teams';
 import type {Journal} from '@/lib/journal';
 import {removeSyncItems} from '@/lib/sync/syncQueue';
-import {enqueueUnshare, hasQueuedItem, listOwnShares, selectOwnShares} from './shareRepository';
+import {
+  enqueueUnshare,
+  hasQueuedItem,
+  listOwnShares,
+  type OwnShare,
+  selectOwnShares,
+} from './shareRepository';
 import {getShareKey, type TeamSyncItem} from './teamOperations';
 import {removeFromCachedFeed} from './teamRepository';
 
@@ -28,7 +35,8 @@ export async function deleteShareRow(db: Queries, shareId: string): Promise<void
 
 /** Unshares it at once if its entry was deleted on this phone before the share was known here. */
 async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise<void> {
-  const {id, entryId, teamId, audience, snapshot, hasCustomBody} = serverShare;
+  const {id, entryId, teamId, audience, snapshot, hasCustomBody, prayerCount, commentCount} =
+    serverShare;
   const sharedAt = Math.floor(serverShare.sharedAt);
   await db.insert(shares).values({
     id,
@@ -38,11 +46,26 @@ async function insertServerShare(db: Queries, serverShare: SharedEntry): Promise
     snapshot,
     sharedAt,
     hasCustomBody,
+    prayerCount,
+    commentCount,
     followUpIds: [],
   });
 
   const isDeletedLater = and(eq(entries.id, entryId), gt(entries.deletedAt, sharedAt));
   if (await db.$count(entries, isDeletedLater)) await enqueueUnshare(db, id);
+}
+
+async function updateFromServer(
+  db: Queries,
+  local: OwnShare,
+  serverShare: SharedEntry,
+): Promise<void> {
+  const {prayerCount, commentCount, snapshot, hasCustomBody} = serverShare;
+  // The listener also shows queued changes, which the server may still refuse.
+  const content = local.queuedItems.length === 0 ? {snapshot, hasCustomBody} : {};
+  const changes = getChangedFields<Share>(local, {prayerCount, commentCount, ...content});
+  if (Object.keys(changes).length > 0)
+    await db.update(shares).set(changes).where(eq(shares.id, local.id));
 }
 
 /** Makes the table match `serverShares`, which the server has confirmed, around queued changes. */
@@ -52,15 +75,9 @@ export function reconcileShares(journal: Journal, serverShares: SharedEntry[]): 
     const localShares = new Map((await selectOwnShares(db)).map((share) => [share.id, share]));
 
     for (const serverShare of serverShares) {
-      const {id, snapshot, hasCustomBody} = serverShare;
-      const local = localShares.get(id);
-      if (!local) await insertServerShare(db, serverShare);
-      else if (
-        local.queuedItems.length === 0 &&
-        JSON.stringify(local.snapshot) !== JSON.stringify(snapshot)
-      ) {
-        await db.update(shares).set({snapshot, hasCustomBody}).where(eq(shares.id, id));
-      }
+      const local = localShares.get(serverShare.id);
+      if (local) await updateFromServer(db, local, serverShare);
+      else await insertServerShare(db, serverShare);
     }
 
     for (const local of localShares.values()) {

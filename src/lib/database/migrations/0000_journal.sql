@@ -133,6 +133,8 @@ CREATE TABLE `shares` (
 	`shared_at` integer NOT NULL,
 	`has_custom_body` integer NOT NULL,
 	`follow_up_ids` text NOT NULL,
+	`prayer_count` integer DEFAULT 0 NOT NULL,
+	`comment_count` integer DEFAULT 0 NOT NULL,
 	`snapshot` text NOT NULL
 );
 --> statement-breakpoint

@@ -18,6 +18,9 @@ export const shares = sqliteTable(
     /** Whether `snapshot.body` is text that the user supplied for a voice-only entry. */
     hasCustomBody: integer('has_custom_body', {mode: 'boolean'}).notNull(),
     followUpIds: text('follow_up_ids', {mode: 'json'}).$type<string[]>().notNull(),
+    // As last reported by the server.
+    prayerCount: integer('prayer_count').notNull().default(0),
+    commentCount: integer('comment_count').notNull().default(0),
     snapshot: text('snapshot', {mode: 'json'}).$type<EntrySnapshot>().notNull(),
   },
   (table) => [index('shares_by_entry').on(table.entryId)],
