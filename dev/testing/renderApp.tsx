@@ -11,7 +11,8 @@ import type {AccountOptions} from '../admin';
 import type {DevServices} from '../devServices';
 import {TEST_PASSWORD} from '../emulatorSettings';
 import {createTestAccount} from './testAccounts';
-import {closeTestPhone, createTestPhone} from './testPhone';
+import {closeClient} from './testClients';
+import {createTestPhone} from './testPhone';
 
 const openPhones = new Set<DevServices>();
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -34,7 +35,7 @@ function closeApp(): void {
 afterEach(async () => {
   closeApp();
   hideToast();
-  for (const phone of openPhones) await closeTestPhone(phone);
+  for (const phone of openPhones) await closeClient(phone.firebase);
   openPhones.clear();
 });
 

@@ -1,6 +1,6 @@
 import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
-import {terminate} from 'firebase/firestore';
+import {doc, getDocFromServer, terminate} from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
 import {createFirebaseServices, type FirebaseServices} from '@/lib/firebase/firebaseServices';
 import type {AccountOptions} from '../admin';
@@ -29,9 +29,14 @@ export async function createTestClient(
   return {...client, ...account};
 }
 
+export async function closeClient({app, firestore}: FirebaseServices): Promise<void> {
+  // The emulator reruns a listener on every later write until it receives the unsubscribe, and
+  // `terminate` drops unsent messages. This read, which the rules refuse, waits behind them.
+  await getDocFromServer(doc(firestore, 'unreadable/document')).catch(() => undefined);
+  await terminate(firestore);
+  await deleteApp(app);
+}
+
 export async function closeTestClients(): Promise<void> {
-  for (const client of openClients.splice(0)) {
-    await terminate(client.firestore);
-    await deleteApp(client.app);
-  }
+  for (const client of openClients.splice(0)) await closeClient(client);
 }

@@ -1,6 +1,4 @@
-import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence} from 'firebase/auth';
-import {terminate} from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
 import {Platform} from 'react-native';
 import {createFirebaseServices} from '@/lib/firebase/firebaseServices';
@@ -27,9 +25,4 @@ export function createTestPhone(): DevServices {
     },
     Platform.OS,
   );
-}
-
-export async function closeTestPhone({firebase}: DevServices): Promise<void> {
-  await terminate(firebase.firestore);
-  await deleteApp(firebase.app);
 }
