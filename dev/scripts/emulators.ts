@@ -1,5 +1,6 @@
-import getPort from 'get-port';
+import getPort, {portNumbers} from 'get-port';
 import {spawn} from 'node:child_process';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {copyFile, mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
@@ -22,8 +23,16 @@ export interface EmulatorOptions {
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-export function findFreePort(): Promise<number> {
-  return getPort({host: LOOPBACK_HOST});
+// Ports are bound up to a minute after they are chosen. The system could meanwhile give one from its
+// ephemeral range to another socket, so they come from below it. The random start separates runs.
+const MIN_EPHEMERAL_PORT = 32_768;
+let nextPort = randomInt(11_000, 32_000);
+
+export async function findFreePort(): Promise<number> {
+  const candidates = portNumbers(nextPort, MIN_EPHEMERAL_PORT - 1);
+  const port = await getPort({host: LOOPBACK_HOST, port: candidates});
+  nextPort = port + 1;
+  return port;
 }
 
 async function findFreePorts(): Promise<EmulatorPorts> {
