@@ -74,5 +74,5 @@ export function OfflineNotice({
 const styles = StyleSheet.create({
   notice: {minHeight: MIN_TOUCH_SIZE, paddingLeft: 14, borderRadius: radii.input},
   // A wide action, as under large text, wraps below the text instead of squeezing it.
-  text: {flexGrow: 1, flexBasis: '60%', padding: spacing.md},
+  text: {flexGrow: 1, flexBasis: '55%', padding: spacing.md},
 });

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: '0 8px 24px #0a081c40',
   },
-  message: {flex: 1, paddingVertical: spacing.lg},
+  message: {flex: 1, paddingVertical: spacing.lg, paddingRight: spacing.sm},
 });
