@@ -114,8 +114,10 @@ export async function computePatterns(
 ): Promise<Patterns> {
   const {entryIds, entryDates} = index;
   const terms = rankTerms(index).slice(0, MAX_CLUSTERED_TERM_COUNT);
+  await yieldControl();
   const clusters = await findClusters(terms, index.entryWordCounts, yieldControl);
   const ranges = await findDateClusters(entryDates, clusters, yieldControl);
+  await yieldControl();
   return {
     entryIds,
     entryDates,
