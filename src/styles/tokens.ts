@@ -43,3 +43,14 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+// As in the system's own text styles, titles grow less than body text, so that words stay whole.
+const MAX_TITLE_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.3,
+  entryTitle: 1.4,
+  sectionTitle: 1.6,
+};
+
+export function getMaxFontMultiplier(variant: TextVariant): number {
+  return MAX_TITLE_MULTIPLIERS[variant] ?? 2;
+}

@@ -5,10 +5,9 @@ import {StyleSheet, TextInput} from 'react-native';
 import {FieldFooter} from '@/components/ui/FieldFooter';
 import {Column} from '@/components/ui/Layout';
 import {useTheme} from '@/context/theme';
-import {MIN_TOUCH_SIZE, type TextVariant, typography} from '@/styles/tokens';
+import {getMaxFontMultiplier, MIN_TOUCH_SIZE, type TextVariant, typography} from '@/styles/tokens';
 
 const MIN_HEIGHTS = {title: MIN_TOUCH_SIZE, body: 162};
-const MAX_FONT_SIZE_MULTIPLIERS = {title: 1.4, body: 2};
 
 interface EditorTextFieldProps {
   name: 'title' | 'body';
@@ -43,7 +42,7 @@ export function EditorTextField({
         placeholder={placeholder}
         placeholderTextColor={colors.textTertiary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[name]}
+        maxFontSizeMultiplier={getMaxFontMultiplier(variant)}
         multiline
         scrollEnabled={false}
         submitBehavior={name === 'title' ? 'blurAndSubmit' : 'newline'}
